@@ -1,0 +1,24 @@
+import type { ConfigContext, ExpoConfig } from "expo/config";
+
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
+
+// These stop a prebuild that has no Firebase file. react-native.config.js links the native code.
+const firebasePlugins: NonNullable<ExpoConfig["plugins"]> = [
+  "@react-native-firebase/app",
+  "@react-native-firebase/crashlytics",
+  ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+];
+
+export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  return {
+    ...config,
+    android: { ...config.android, googleServicesFile: GOOGLE_SERVICES_JSON },
+    ios: { ...config.ios, googleServicesFile: GOOGLE_SERVICE_INFO_PLIST },
+    plugins: [
+      ...(config.plugins ?? []),
+      // Not in app.json, which the project in dev/ shares: the path would not resolve from there.
+      "./plugins/with-storage-limit.ts",
+      ...(GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST ? firebasePlugins : []),
+    ],
+  };
+}
