@@ -1,9 +1,18 @@
 import { z } from "zod";
 
 import { showSchema } from "./fields";
+import { countCodePoints, limitedText, MAX_TITLE_LENGTH } from "./text";
 
 export const MIN_SEARCH_LENGTH = 2;
 
+export const searchQuerySchema = z.object({
+  q: limitedText(MAX_TITLE_LENGTH)
+    .trim()
+    .refine(
+      (text) => countCodePoints(text) >= MIN_SEARCH_LENGTH,
+      `needs at least ${MIN_SEARCH_LENGTH} characters`,
+    ),
+});
 export const searchResultSchema = showSchema.extend({ sourceId: z.int() });
 export const searchResponseSchema = z.object({ results: z.array(searchResultSchema) });
 
