@@ -1,6 +1,7 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
+const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFirebaseFile = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 // These stop a prebuild that has no Firebase file. react-native.config.js links the native code.
 const firebasePlugins: NonNullable<ExpoConfig["plugins"]> = [
@@ -12,13 +13,13 @@ const firebasePlugins: NonNullable<ExpoConfig["plugins"]> = [
 export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   return {
     ...config,
-    android: { ...config.android, googleServicesFile: GOOGLE_SERVICES_JSON },
-    ios: { ...config.ios, googleServicesFile: GOOGLE_SERVICE_INFO_PLIST },
+    android: { ...config.android, googleServicesFile: androidFirebaseFile },
+    ios: { ...config.ios, googleServicesFile: iosFirebaseFile },
     plugins: [
       ...(config.plugins ?? []),
       // Not in app.json, which the project in dev/ shares: the path would not resolve from there.
       "./plugins/with-storage-limit.ts",
-      ...(GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST ? firebasePlugins : []),
+      ...(androidFirebaseFile || iosFirebaseFile ? firebasePlugins : []),
     ],
   };
 }
