@@ -1,7 +1,6 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 
-const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
-const iosFirebaseFile = process.env.GOOGLE_SERVICE_INFO_PLIST;
+import firebaseFiles from "./plugins/firebase-files";
 
 // These stop a prebuild that has no Firebase file. react-native.config.js links the native code.
 const firebasePlugins: NonNullable<ExpoConfig["plugins"]> = [
@@ -13,13 +12,13 @@ const firebasePlugins: NonNullable<ExpoConfig["plugins"]> = [
 export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   return {
     ...config,
-    android: { ...config.android, googleServicesFile: androidFirebaseFile },
-    ios: { ...config.ios, googleServicesFile: iosFirebaseFile },
+    android: { ...config.android, googleServicesFile: firebaseFiles.android },
+    ios: { ...config.ios, googleServicesFile: firebaseFiles.ios },
     plugins: [
       ...(config.plugins ?? []),
       // Not in app.json, which the project in dev/ shares: the path would not resolve from there.
       "./plugins/with-storage-limit.ts",
-      ...(androidFirebaseFile || iosFirebaseFile ? firebasePlugins : []),
+      ...(firebaseFiles.android || firebaseFiles.ios ? firebasePlugins : []),
     ],
   };
 }

@@ -1,8 +1,10 @@
+const firebaseFiles = require("./plugins/firebase-files");
+
 // Firebase's native code is linked only on a platform whose config file is given.
 const firebase = {
   platforms: {
-    ...(!process.env.GOOGLE_SERVICES_JSON && { android: null }),
-    ...(!process.env.GOOGLE_SERVICE_INFO_PLIST && { ios: null }),
+    ...(!firebaseFiles.android && { android: null }),
+    ...(!firebaseFiles.ios && { ios: null }),
   },
 };
 
