@@ -1,0 +1,3 @@
+export function shareUrl(publicUrl: string, slug: string): string {
+  return `${publicUrl}/s/${slug}`;
+}
