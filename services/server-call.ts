@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { withDeadline } from "@/contract/deadline";
 import { ERROR_STATUS, errorResponseSchema, type ErrorCode } from "@/contract/errors";
 
-const DEADLINE_MS = 10_000;
+export const SERVER_DEADLINE_MS = 10_000;
 
 interface Call {
   method?: "POST" | "DELETE";
@@ -24,7 +24,7 @@ export function createServerCall(baseUrl: string): CallServer {
   const base = baseUrl.replace(/\/+$/, "");
   return (path, call) =>
     withDeadline(
-      DEADLINE_MS,
+      SERVER_DEADLINE_MS,
       async (signal) => {
         // A phone's fetch sends and keeps cookies unless told not to.
         const response = await fetch(base + path, { ...call, credentials: "omit", signal });
