@@ -26,6 +26,10 @@ export interface ListRow {
   /** The row's number in a spreadsheet, or the title's place in a tracker's file, from 1. */
   row: number;
   cells: Partial<Record<Field, string>>;
+  /** Set where the row is no title at all, such as a sheet's totals. */
+  skipReason?: string;
+  /** Set where the row may not have been read as its writer meant. */
+  doubt?: string;
 }
 
 export interface TrackerFile {
@@ -44,6 +48,11 @@ export interface SheetFile {
   format: "sheet";
   /** Every line that isn't blank. */
   lines: SheetLine[];
+  /** The index in `lines` of the header, or of the line that would be it. */
+  headerIndex: number;
+  seemsToHaveHeader: boolean;
+  /** Every row of our own export is a title, and its text is exact. */
+  isOwnExport: boolean;
 }
 
 export type ListFile = TrackerFile | SheetFile;
@@ -62,6 +71,8 @@ export interface ImportChoices {
   /** By `ForeignStatus.key`. */
   foreignStatuses: Record<string, StatusChoice>;
 }
+
+export type SheetLayout = Pick<ImportChoices, "hasHeader" | "columns">;
 
 export type ChoiceChange =
   | { kind: "header"; hasHeader: boolean }
