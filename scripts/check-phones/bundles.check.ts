@@ -6,27 +6,32 @@ import { test } from "node:test";
 import { PLATFORMS, REPOSITORY, runExpoTool, scratchFolder, type Platform } from "./expo-cli";
 
 // On Linux the Hermes compiler ships for x86-64 only.
-const BYTECODE_FLAGS =
-  process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
+const HERMES_MAGIC = "c61fbc03c103191f";
 
-/** Paths from the repository's root, such as "/app/index.tsx". */
-function bundledModules(exported: string, platform: Platform): string[] {
-  const read = (file: string): string => readFileSync(path.join(exported, file), "utf8");
-  const { bundle } = JSON.parse(read("metadata.json")).fileMetadata[platform];
-  return JSON.parse(read(`${bundle}.map`)).sources;
+/** Exports the production entry and returns the bundle's path. */
+function exportBundle(folder: string, platform: Platform, ...flags: string[]): string {
+  runExpoTool(REPOSITORY, ["expo", "export", "-p", platform, "--output-dir", folder, ...flags]);
+  const { fileMetadata } = JSON.parse(readFileSync(path.join(folder, "metadata.json"), "utf8"));
+  return path.join(folder, fileMetadata[platform].bundle);
 }
 
 for (const platform of PLATFORMS) {
-  test(`the production entry exports for ${platform} with no stand-in`, (check) => {
-    const exported = scratchFolder(check);
-    const flags = ["--platform", platform, "--output-dir", exported, ...BYTECODE_FLAGS];
-    runExpoTool(REPOSITORY, ["expo", "export", ...flags, "--source-maps"]);
+  test(`the ${platform} bundle holds no stand-in`, (check) => {
+    // Bytecode's source map leaves out JSON modules, and sample data could be one.
+    const bundle = exportBundle(scratchFolder(check), platform, "--no-bytecode", "--source-maps");
+    const modules: string[] = JSON.parse(readFileSync(`${bundle}.map`, "utf8")).sources;
+    const standIns = modules.filter((file) => /^\/(dev|test|e2e)\//.test(file));
 
-    const modules = bundledModules(exported, platform);
     assert.ok(modules.includes("/index.tsx"), "The source map doesn't name the entry /index.tsx");
-    assert.deepEqual(
-      modules.filter((file) => /^\/(dev|test|e2e)\//.test(file)),
-      [],
-    );
+    assert.deepEqual(standIns, []);
   });
+
+  if (HAS_HERMES_COMPILER) {
+    test(`the ${platform} bundle compiles to Hermes bytecode`, (check) => {
+      const bundle = exportBundle(scratchFolder(check), platform);
+
+      assert.equal(readFileSync(bundle).toString("hex", 0, 8), HERMES_MAGIC);
+    });
+  }
 }
