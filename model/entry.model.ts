@@ -4,6 +4,7 @@ import { noteSchema, scoreSchema, showSchema } from "@/contract/fields";
 
 import { finishedDateSchema, instantSchema, localDay } from "./date.model";
 import { statusSchema, type Status } from "./status.model";
+import { countOf } from "./text.model";
 
 export const MAX_ENTRIES = 20_000;
 export const MAX_EPISODES = 99_999;
@@ -66,7 +67,7 @@ export function statusChange(entry: Entry, status: Status, now: Date): EntryFiel
 }
 
 /** An entry keeps its date when it leaves Watched, but nothing shows or sorts by it. */
-export function visibleFinishedDate(entry: Entry): string | null {
+export function visibleFinishedDate(entry: Pick<Entry, "status" | "finishedAt">): string | null {
   return entry.status === "watched" ? entry.finishedAt : null;
 }
 
@@ -81,4 +82,26 @@ export function isOnLastEpisode({ episodes, episodesWatched }: Entry): boolean {
 /** A catalogue's wording stays as it came; what the user typed or imported can be corrected. */
 export function isCorrectable(entry: Entry): boolean {
   return entry.source === "manual" || entry.source === "import";
+}
+
+/** The same result of the same catalogue, or the same MAL id. Titles say nothing here. */
+export function findInLibrary(draft: EntryDraft, entries: readonly Entry[]): Entry | undefined {
+  return entries.find(
+    ({ source, sourceId, malId }) =>
+      (sourceId !== null && sourceId === draft.sourceId && source === draft.source) ||
+      (malId !== null && malId === draft.malId),
+  );
+}
+
+/** "2022 · TV · 12 eps", or as much of it as is known. */
+export function showFacts(show: Pick<Entry, "year" | "format" | "episodes">): string {
+  const { year, format, episodes } = show;
+  return [year, format, episodes && countOf(episodes, "ep")].filter(Boolean).join(" · ");
+}
+
+/** The line under a title in a list. */
+export function rowFacts(entry: Entry): string {
+  const { status, episodes, episodesWatched } = entry;
+  if (status !== "watching" || episodesWatched === 0) return showFacts(entry);
+  return `Episode ${episodesWatched}${episodes ? ` / ${episodes}` : ""}`;
 }
