@@ -30,6 +30,6 @@ function describeFault(error: unknown, depth = 0): Fault {
 
 function framesOf({ stack, message }: Partial<Error>): string[] | undefined {
   // The message is cut off first, since a line of it can look like a frame.
-  if (!message || !stack?.includes(message)) return undefined;
+  if (message === undefined || !stack?.includes(message)) return undefined;
   return stack.slice(stack.indexOf(message) + message.length).match(/(?<=^ +at ).+/gm) ?? undefined;
 }

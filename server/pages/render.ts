@@ -25,7 +25,7 @@ const NOTICES = {
   },
   unavailable: {
     status: 503,
-    title: "This page is unavailable right now",
+    title: "This link can’t be opened right now",
     text: "The trouble is on our side. Try again in a minute.",
   },
 };

@@ -159,6 +159,8 @@ footer {
 
 .stage {
   position: relative;
+  display: grid;
+  place-items: center;
   overflow: hidden;
   padding: 32px;
   background: var(--tint-soft);
@@ -172,7 +174,6 @@ footer {
 
 .stage .cover {
   width: 168px;
-  margin: 0 auto;
   border-radius: 16px;
   box-shadow: 0 12px 32px rgb(0 0 0 / 0.25);
 }
