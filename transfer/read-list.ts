@@ -12,7 +12,7 @@ const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const XLS = [0xd0, 0xcf, 0x11, 0xe0];
 
 // More than the first character: a list of titles may begin with "[Oshi no Ko]" or "<harmony/>".
-const JSON_START = /^(\{\s*(["}]|$)|\[\s*([{["\]]|$))/;
+const JSON_START = /^(\{\s*(["}]|$)|\[\s*([{["\]]|$))|\{\s*"\w+":/;
 const XML_START = /^<([?!]|myanimelist|[a-z][\w:-]*(\s[^<>]*)?>\s*<)/i;
 const START_LENGTH = 100;
 

@@ -13,7 +13,7 @@ export interface ScoreReading {
 /** What AniList itself stores for its sad, neutral and happy face. */
 const FACE_SCORES = [0, 35, 60, 85];
 
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?|[.,]\d+)`;
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?(?:e\+\d\d)?|[.,]\d+)`;
 const BARE = new RegExp(String.raw`^['+]?${NUMBER}\s*(?:points?|pts?|点)?$`);
 /** As in MyAnimeList's menu: "(9) Great". */
 const LABELLED = /^\((\d+)\) [a-z ]+$/;

@@ -29,8 +29,8 @@ const FOREIGN_WORDS =
 const TICK = /^(yes|y|true|x|はい|済|[✓✔✅☑○◯〇]\ufe0f?)$/;
 const NO_TICK = /^(no|n|false|いいえ|未|[☐✗✘❌×])$/;
 
-/** "(2x)", "x2", and everything but letters. */
-const DECORATION = /\([^()]*\)|\b(?:x ?\d+|\d+ ?x)\b|[^\p{L}]/gu;
+/** "(2x)", "x2", a number in front, and all punctuation. "Watched 3/12" keeps its digits. */
+const DECORATION = /\([^()]*\)|\b(?:x ?\d+|\d+ ?x)\b|^\d+|[^\p{L}\d]/gu;
 
 const STATUS_BY_WORD = new Map(
   STATUSES.flatMap((status) => WORDS[status].split(",").map((word) => [bareWord(word), status])),

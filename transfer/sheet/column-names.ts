@@ -1,7 +1,13 @@
 import { foldCell } from "../cells/cell-text";
 import type { Field } from "../types";
 
-/** A name under several fields goes to the first whose values it holds: "Watched" can be three. */
+export interface Meaning {
+  field: Field;
+  /** 0 for the field's most usual name. */
+  rarity: number;
+}
+
+/** The most usual first. "Watched" is under three fields, and the column's values decide. */
 const NAMES: Record<Field, string> = {
   title: `title, name, anime, series, show, english title, english name, english, romaji title,
     romaji, タイトル, 作品, 作品名, 作品タイトル, 題名, 名前, アニメ, アニメ名, アニメタイトル, 番組名,
@@ -35,17 +41,17 @@ const FILLER =
   /^(my|your|personal|user|own|overall|final|anime|serie|show|the|i|it|of|out|to|on|at|sur|no|num|number)$/;
 const PERSONAL = /^(my|your|personal)/i;
 
-const FIELDS_BY_NAME = new Map<string, Field[]>();
+const MEANINGS = new Map<string, Meaning[]>();
 for (const field of Object.keys(NAMES) as Field[]) {
-  for (const key of NAMES[field].split(",").map(nameKey)) {
-    FIELDS_BY_NAME.set(key, [...(FIELDS_BY_NAME.get(key) ?? []), field]);
+  for (const [rarity, key] of NAMES[field].split(",").map(nameKey).entries()) {
+    MEANINGS.set(key, [...(MEANINGS.get(key) ?? []), { field, rarity }]);
   }
 }
 
-export function fieldsNamed(name: string): Field[] {
+export function meaningsOf(name: string): Meaning[] {
   // The film, which heads many a list.
   if (/^your name/i.test(name)) return [];
-  return FIELDS_BY_NAME.get(nameKey(name)) ?? [];
+  return MEANINGS.get(nameKey(name)) ?? [];
 }
 
 /** Beside "My score", a plain "Score" is other people's. */

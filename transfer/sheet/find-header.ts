@@ -3,7 +3,7 @@ import { readDate } from "../cells/date-cell";
 import { readScore } from "../cells/score-cell";
 import { isStatusWord } from "../cells/status-cell";
 import type { SheetFile } from "../types";
-import { fieldsNamed } from "./column-names";
+import { meaningsOf } from "./column-names";
 
 /** How many of a sheet's first lines tell its shape. */
 export const OPENING_LINES = 30;
@@ -15,7 +15,7 @@ export function isValue(cell: string): boolean {
 
 /** "Finished" and "Watched" aren't counted, since any row may hold them. */
 export function countColumnNames(cells: string[]): number {
-  const names = cells.filter((cell) => cell && fieldsNamed(cell).length > 0 && !isStatusWord(cell));
+  const names = cells.filter((cell) => cell && meaningsOf(cell).length > 0 && !isStatusWord(cell));
   return new Set(names).size;
 }
 
@@ -41,7 +41,7 @@ export function findHeader(
 function loneTitleHeader(opening: string[][]): number {
   return opening
     .slice(0, 2)
-    .findIndex((cells) => cells.some((cell) => fieldsNamed(cell).includes("title")));
+    .findIndex((cells) => cells.some((cell) => meaningsOf(cell)[0]?.field === "title"));
 }
 
 /** Column names in any language are words above a column of values. */

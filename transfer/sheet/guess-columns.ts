@@ -1,10 +1,10 @@
 import { mostly } from "../cells/cell-text";
-import { isNoDate, readDate } from "../cells/date-cell";
+import { readDate } from "../cells/date-cell";
 import { readEpisodes, readMalId, readYear } from "../cells/number-cell";
 import { exactScore, readScore } from "../cells/score-cell";
 import { isStatusWord, readTick } from "../cells/status-cell";
 import type { Field } from "../types";
-import { fieldsNamed, isPersonalName } from "./column-names";
+import { isPersonalName, meaningsOf } from "./column-names";
 import { isValue } from "./find-header";
 import type { SheetColumn } from "./sheet-columns";
 
@@ -16,12 +16,13 @@ const FORMAT = /^(tv|movie|film|ova|ona|special)$/i;
 const HOLDS: Record<Field, (cell: string) => boolean> = {
   title: () => true,
   altTitle: () => true,
-  note: () => true,
+  // "Note" is also French and German for a score.
+  note: (cell) => !isScore(cell),
   format: () => true,
   score: isScore,
   status: (cell) => isStatusWord(cell) || readTick(cell) !== null,
-  finishedAt: (cell) => isNoDate(cell) || readDate(cell).length > 0,
-  episodesWatched: (cell) => readEpisodes(cell) !== null,
+  finishedAt: (cell) => cell.startsWith("0000") || readDate(cell).length > 0,
+  episodesWatched: (cell) => readEpisodes(cell) !== null && !YEAR.test(cell),
   episodes: (cell) => readEpisodes(cell) !== null,
   year: (cell) => readYear(cell) !== null,
   malId: (cell) => readMalId(cell) !== null,
@@ -54,29 +55,27 @@ export function guessColumns(columns: SheetColumn[]): (Field | null)[] {
   return fields;
 }
 
-/** Best first: the values fit, then the name says "my", then it can mean nothing else. */
+/** Best first: the values fit, then the name says "my", then it is the more usual name. */
 function guessesByName(columns: SheetColumn[]): Guess[] {
   return columns
-    .flatMap(({ name, samples }, column) => {
-      const named = fieldsNamed(name);
-      const fitting = named.filter((field) => mostly(samples, HOLDS[field]));
-      const rank =
-        (fitting.length > 0 ? 4 : 0) +
-        (isPersonalName(name) ? 2 : 0) +
-        (named.length === 1 ? 1 : 0);
-      return (fitting.length > 0 ? fitting : usualMeaning(named)).map((field) => ({
-        column,
-        field,
-        rank,
-      }));
-    })
-    .sort((one, other) => other.rank - one.rank)
+    .flatMap(({ name, samples }, column) =>
+      meaningsOf(name)
+        .map(({ field, rarity }) => ({
+          column,
+          field,
+          rarity,
+          fits: Number(mostly(samples, HOLDS[field])),
+          isPersonal: Number(isPersonalName(name)),
+        }))
+        .sort((one, other) => one.rarity - other.rarity)
+        // Unreadable values are reported under the name's usual meaning, not dropped unseen.
+        .filter(({ fits }, index) => fits || index === 0),
+    )
+    .sort(
+      (one, other) =>
+        other.fits - one.fits || other.isPersonal - one.isPersonal || one.rarity - other.rarity,
+    )
     .map(({ column, field }) => [column, field]);
-}
-
-/** "Note" is French and German for a score, but only where the column holds scores. */
-function usualMeaning(named: Field[]): Field[] {
-  return named.includes("note") ? ["note"] : named.slice(0, 1);
 }
 
 function guessesByValues(columns: SheetColumn[]): Guess[] {

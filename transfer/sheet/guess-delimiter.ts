@@ -35,7 +35,7 @@ function fitOf(lines: string[][]): number {
   const names = Math.max(...split.map(countColumnNames));
   if (names >= 2) return names;
   const isTable =
-    mostly(split, (cells) => cells.some((cell) => !cell || isValue(cell))) ||
+    mostly(split, (cells) => cells.slice(1).some((cell) => !cell || isValue(cell))) ||
     (split.length > 1 && split.length >= lines.length * 0.75);
   return isTable || names > 0 ? split.length / lines.length : 0;
 }

@@ -11,12 +11,17 @@ import { EXPORT_COLUMNS } from "./write-csv";
 const MAX_COLUMNS = 200;
 /** Excel's own limit, which it fills with blank rows when a whole column was formatted. */
 const MAX_ROWS_WITH_BLANKS = 2 ** 20 + 1;
+/** The parser holds a whole line's cells before we see any of them. */
+const ENDLESS_LINE = /^.{1000000}/m;
 
 /** Excel's way to name the delimiter. It doesn't show the line as a row. */
 const DELIMITER_LINE = /^"?sep=([\t;|,:])"?[\t;|, ]*(?:\r\n?|\n)/i;
+const CONTENT = /[^\s,;|"]/;
 const LIST_MARKER = /^(?:(?:\d+[.)]|[-*•])\s+|・)/;
 
 export function readSheet(text: string): SheetFile {
+  if (!CONTENT.test(text)) throw refusal("empty");
+  if (ENDLESS_LINE.test(text)) throw refusal("unknown");
   const [delimiterLine = "", delimiter = guessDelimiter(text)] = DELIMITER_LINE.exec(text) ?? [];
   const lines: SheetLine[] = [];
   let isOwnExport = false;

@@ -1,8 +1,8 @@
 import { removeGuard } from "./formula-guard";
 
-/** What people and programs write for "nothing", and the rules drawn under a header. */
+/** What people and programs write for "nothing", and the lines that Markdown draws around a table. */
 const PLACEHOLDER =
-  /^(#?n\/a|n\.a\.|na|nan|null|none|tb[ad]|unrated|not rated|なし|不明|\\n|:?[-–—ー－_]+:?|={3,}|[?？.])$/i;
+  /^(#?n\/a|n\.a\.|na|nan|null|none|tb[ad]|unrated|not rated|なし|不明|\\n|:?[-–—ー－_]+:?|={3,}|```\w*|[?？.])$/i;
 /** How some programs make a spreadsheet keep a cell as text. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 const INVISIBLE = /[\u200b\u2060\ufeff]/g;

@@ -3,9 +3,16 @@ import Papa from "papaparse";
 import { STATUS_NAMES, type Entry } from "@/model";
 
 import type { Field } from "../types";
-import { NEEDS_GUARD } from "./formula-guard";
+import { addGuard } from "./formula-guard";
 
-export const EXPORT_COLUMNS: { name: string; field: Field; isText?: true }[] = [
+interface ExportColumn {
+  name: string;
+  field: Field;
+  /** Holds whatever the user or a catalogue wrote. */
+  isText?: true;
+}
+
+export const EXPORT_COLUMNS: ExportColumn[] = [
   { name: "Title", field: "title", isText: true },
   // The scale is in the name, so that a log of low scores imports without a question.
   { name: "Score (0-100)", field: "score" },
@@ -26,15 +33,16 @@ const BYTE_ORDER_MARK = "\ufeff";
 /** Starts with a byte order mark: write it as UTF-8, unchanged. */
 export function writeCsv(entries: readonly Entry[]): string {
   const header = EXPORT_COLUMNS.map(({ name }) => name);
-  const rows = entries.map((entry) => EXPORT_COLUMNS.map(({ field }) => cellOf(entry, field)));
+  const rows = entries.map((entry) => EXPORT_COLUMNS.map((column) => cellOf(entry, column)));
   const csv = Papa.unparse([header, ...rows], {
-    escapeFormulae: NEEDS_GUARD,
     // Some spreadsheets also split at these, and what follows could start a formula.
     quotes: (cell) => typeof cell === "string" && /[;\t]/.test(cell),
   });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
 
-function cellOf(entry: Entry, field: Field): string | number | null {
+function cellOf(entry: Entry, { field, isText }: ExportColumn): string | number | null {
+  // Not Papa Parse's `escapeFormulae`, which can't spare the column of dates.
+  if (isText) return addGuard(String(entry[field] ?? ""));
   return field === "status" ? STATUS_NAMES[entry.status] : entry[field];
 }
