@@ -6,7 +6,7 @@ import { shareUrl } from "@/server/shares/url";
 import type { ShareApi, ShareLookup } from "@/services/interfaces";
 import { SERVER_DEADLINE_MS } from "@/services/server-call";
 
-export interface MemoryShareApi extends ShareApi {
+interface MemoryShareApi extends ShareApi {
   /** Assign to it, and each call after that times out or is answered with a 500. */
   mode: "normal" | "timeout" | "failing";
 }

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import type { Environment } from "@/server/settings";
 
-export interface SpawnedServer {
+interface SpawnedServer {
   url: string;
   /** Everything that it has printed so far. */
   output(): string;

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { refusalOf, startTestServer } from "../support/server";
 import { COVER_ORIGIN, newShare, shareItem, shareItems } from "../support/shares";
