@@ -23,3 +23,4 @@ export * from "./statistics.model";
 export * from "./status.model";
 export * from "./text.model";
 export * from "./title-form.model";
+export * from "./typing.model";

@@ -1,8 +1,10 @@
 import type { Entry } from "./entry.model";
 import { entryHasWords, filterWords, wordsMissingFrom } from "./filter.model";
 import type { LibraryItem } from "./grouping.model";
+import { averageScore } from "./score.model";
 import type { Series } from "./series.model";
 import { passesStatusFilter, type StatusFilter } from "./status.model";
+import { countOf } from "./text.model";
 
 export interface SeriesRow {
   id: string;
@@ -63,4 +65,11 @@ export function viewLibrary(
     }
   }
   return { rows, matches };
+}
+
+/** "128 titles · average 78". */
+export function summarise(entries: readonly Entry[]): string {
+  const average = averageScore(entries);
+  const count = countOf(entries.length, "title");
+  return average === null ? count : `${count} · average ${Math.round(average)}`;
 }

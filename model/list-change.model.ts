@@ -3,15 +3,11 @@ export interface ListChange<Item> {
   removed: ReadonlySet<Item>;
 }
 
-/**
- * Compares by identity. Records are never changed in place, so an edited one shows as its old
- * self removed and its new self added.
- */
-export function listChange<Item>(
+/** How many items two lists share at their start, and how many more at their end. */
+export function commonEnds<Item>(
   before: readonly Item[],
   after: readonly Item[],
-): ListChange<Item> {
-  if (before === after) return { added: [], removed: new Set() };
+): { head: number; tail: number } {
   const shorter = Math.min(before.length, after.length);
   let head = 0;
   while (head < shorter && before[head] === after[head]) head++;
@@ -22,6 +18,19 @@ export function listChange<Item>(
   ) {
     tail++;
   }
+  return { head, tail };
+}
+
+/**
+ * Compares by identity. Records are never changed in place, so an edited one shows as its old
+ * self removed and its new self added.
+ */
+export function listChange<Item>(
+  before: readonly Item[],
+  after: readonly Item[],
+): ListChange<Item> {
+  if (before === after) return { added: [], removed: new Set() };
+  const { head, tail } = commonEnds(before, after);
   const removed = new Set(before.slice(head, before.length - tail));
   const added = after.slice(head, after.length - tail).filter((item) => !removed.delete(item));
   return { added, removed };
@@ -43,4 +52,10 @@ export function withEdit<Item extends { updatedAt: string }>(
     return { ...item, ...fields, updatedAt: now.toISOString() };
   });
   return isChanged ? edited : items;
+}
+
+export function toggled<Item>(items: ReadonlySet<Item>, item: Item): ReadonlySet<Item> {
+  const next = new Set(items);
+  if (!next.delete(item)) next.add(item);
+  return next;
 }

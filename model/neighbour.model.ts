@@ -5,13 +5,12 @@ import type { Entry } from "./entry.model";
 /** The titles at each score, indexed by that score. A slider step reads it and nothing else. */
 export type ScoreLadder = readonly (readonly Entry[])[];
 
-export function buildLadder(
-  entries: readonly Entry[],
-  isLeftOut?: (entry: Entry) => boolean,
-): ScoreLadder {
+/** Leaves out the entry that is being scored, or the seasons of the series that is. */
+export function buildLadder(entries: readonly Entry[], subjectId?: string): ScoreLadder {
   const ladder = Array.from({ length: MAX_SCORE + 1 }, (): Entry[] => []);
   for (const entry of entries) {
-    if (entry.score !== null && !isLeftOut?.(entry)) ladder[entry.score].push(entry);
+    const isSubject = entry.id === subjectId || entry.seriesId === subjectId;
+    if (entry.score !== null && !isSubject) ladder[entry.score].push(entry);
   }
   return ladder;
 }

@@ -37,3 +37,11 @@ export function inAiringOrder(seasons: readonly Entry[]): Entry[] {
 export function seasonsOf(seriesId: string, entries: readonly Entry[]): Entry[] {
   return inAiringOrder(entries.filter((entry) => entry.seriesId === seriesId));
 }
+
+/** A series borrows the cover of its first season that has one. */
+export function seriesAsShow(
+  { name }: Series,
+  seasons: readonly Entry[],
+): Pick<Entry, "title" | "coverUrl"> {
+  return { title: name, coverUrl: seasons.find(({ coverUrl }) => coverUrl)?.coverUrl ?? null };
+}

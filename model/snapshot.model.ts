@@ -1,11 +1,13 @@
 import { z } from "zod";
 
+import { formatDay } from "./date-wording.model";
 import { instantSchema } from "./date.model";
 import { entrySchema } from "./entry.model";
 import { sharedLinkSchema } from "./link.model";
 import type { Log } from "./log.model";
 import { seriesSchema } from "./series.model";
 import { SCHEMA_VERSION, settingsSchema } from "./settings.model";
+import { countOf } from "./text.model";
 
 function distinct<Item extends { id: string }>(item: z.ZodType<Item>): z.ZodType<readonly Item[]> {
   return z
@@ -35,4 +37,14 @@ export function snapshotOf({ entries, series, links, settings }: Log, now: Date)
     links,
     settings,
   };
+}
+
+export interface BackupSummary {
+  titles: number;
+  savedAt: string;
+}
+
+/** "412 titles, saved 3 January". */
+export function describeBackup({ titles, savedAt }: BackupSummary, now: Date): string {
+  return `${countOf(titles, "title")}, saved ${formatDay(savedAt, now)}`;
 }

@@ -101,3 +101,5 @@ export function createSorter<Item extends Sortable>(): Sorter<Item> {
     return sorted;
   };
 }
+
+export const sortEntries = createSorter<Entry>();

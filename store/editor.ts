@@ -3,7 +3,8 @@ import type { Records } from "@/model";
 import { withChange, type StoreParts } from "./keeper";
 import type { UndoSlot } from "./state";
 
-const UNDO_MS = 5000;
+/** How long a notice stays up, and so how long an edit can be undone. */
+export const NOTICE_MS = 5000;
 
 interface EditOptions {
   run?: symbol;
@@ -23,9 +24,9 @@ export function createEditor({ state, keeper }: StoreParts): Editor {
   function startUndoClock(): void {
     const { undo } = state.getState();
     if (!undo) return;
-    state.setState({ undo: { ...undo, expiresAt: Date.now() + UNDO_MS } });
+    state.setState({ undo: { ...undo, expiresAt: Date.now() + NOTICE_MS } });
     clearTimeout(expiryTimer);
-    expiryTimer = setTimeout(() => state.setState({ undo: null }), UNDO_MS);
+    expiryTimer = setTimeout(() => state.setState({ undo: null }), NOTICE_MS);
   }
 
   return {

@@ -92,6 +92,7 @@ export function createKeeper(state: StoreApi<LogState>, { device, services }: St
     setState({ progress: 0 });
     const swapped = inTurn(async () => {
       try {
+        await device.afterPaint();
         const log = await swap(stored, await write());
         setState({ log, replaced: stored.earlier(), saveFailed: false, undo: null });
         return true;

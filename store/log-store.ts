@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { EMPTY_LOG, type Settings } from "@/model";
+import type { Services } from "@/services/interfaces";
 import { readSetAside } from "@/storage/set-aside";
 
 import { createCloudBackup, type CloudBackup } from "./cloud-backup";
@@ -32,6 +33,7 @@ export interface LogActions
 export interface LogStore {
   state: StoreApi<LogState>;
   actions: LogActions;
+  services: Services;
 }
 
 export function createLogStore(setup: StoreSetup): LogStore {
@@ -75,5 +77,5 @@ export function createLogStore(setup: StoreSetup): LogStore {
     dismissDamage: () => keeper.note(({ ledger }) => ({ ledger: { ...ledger, damaged: false } })),
     readSetAside: () => readSetAside(setup.device.keyValues),
   };
-  return { state, actions };
+  return { state, actions, services: setup.services };
 }

@@ -1,4 +1,4 @@
-import type { Log, Records, ReplacedLog } from "@/model";
+import type { BackupSummary, Log, Records, ReplacedLog } from "@/model";
 import type { Services } from "@/services/interfaces";
 import type { KeyValues } from "@/storage/key-values";
 
@@ -9,6 +9,7 @@ export interface Device {
   /** 256 random bits, as hex. */
   newSecret(): string;
   sha256(text: string): Promise<string>;
+  afterPaint(): Promise<void>;
 }
 
 export interface StoreSetup {
@@ -28,7 +29,7 @@ export interface UndoSlot {
 export type CloudState =
   | { status: "ready" | "unavailable" | "failed" }
   /** It holds a backup that this log neither wrote nor came from. `found` is null if unreadable. */
-  | { status: "foreign"; digest: string; found: { titles: number; savedAt: string } | null };
+  | { status: "foreign"; digest: string; found: BackupSummary | null };
 
 export interface LogState {
   phase: "opening" | "ready" | "unreadable" | "newer" | "elsewhere";

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SMALL_GAP } from "@/constants/theme";
+import { formatScore, type Score } from "@/model";
+
+import { Cover } from "./cover";
+import { Label } from "./label";
+
+interface TitleLineProps {
+  show: { title: string; coverUrl: string | null };
+  facts?: string;
+  /** Left out where no score belongs. Null shows a dash. */
+  score?: Score;
+  coverWidth?: number;
+  children?: ReactNode;
+}
+
+/** A cover, a title with a line of facts, and a score: how every list shows a title. */
+export function TitleLine({
+  show,
+  facts,
+  score,
+  coverWidth = 48,
+  children,
+}: TitleLineProps): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Cover show={show} width={coverWidth} />
+      <View style={styles.words}>
+        <Label type="strong" numberOfLines={2}>
+          {show.title}
+        </Label>
+        {!!facts && (
+          <Label type="caption" tone="muted" numberOfLines={1}>
+            {facts}
+          </Label>
+        )}
+      </View>
+      {score !== undefined && (
+        <Label type="score" tone={score === null ? "muted" : "text"}>
+          {formatScore(score)}
+        </Label>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: SMALL_GAP },
+  words: { flex: 1, gap: 2 },
+});
