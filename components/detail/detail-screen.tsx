@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { TitleHeader } from "./title-header";
 
 import { MissingScreen } from "@/components/shell/message-screen";
 import { RoundButton } from "@/components/ui/buttons";
@@ -13,6 +12,7 @@ import { showFacts, STATUS_NAMES, STATUSES } from "@/model";
 
 import { DetailTabs } from "./detail-tabs";
 import { EntryMenu } from "./entry-menu";
+import { TitleHeader } from "./title-header";
 
 export function DetailScreen({ id }: { id: string }): ReactNode {
   const [entry, leave] = useLastKnown(useEntry(id));

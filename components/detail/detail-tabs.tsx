@@ -14,6 +14,8 @@ const TABS = [
 
 /** Headless tabs lie in the page's flow, so the header can scroll away under a keyboard. */
 export function DetailTabs({ id }: { id: string }): ReactNode {
+  // NavigationContent reads the tab state from a ref, so a memoized element would never update.
+  "use no memo";
   const { NavigationContent } = useTabsWithTriggers({
     // Back leaves the title, whichever tab is open.
     backBehavior: "none",

@@ -18,7 +18,7 @@ export function Neighbours({ title, score, ladder }: NeighboursProps): ReactNode
   const { above, equal, below } = score === null ? NOWHERE : neighboursOf(score, ladder);
   const [noneAbove, noneBelow] =
     score === null
-      ? ["Score it to see what's just above", "and just below, in your own log"]
+      ? ["Your next higher title shows here", "Your next lower title shows here"]
       : ["Nothing scored higher", "Nothing scored lower"];
 
   return (

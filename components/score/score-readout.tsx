@@ -32,7 +32,12 @@ export function ScoreReadout({ score, hint }: { score: Score; hint?: string }): 
     <View accessible aria-live="polite" style={styles.readout}>
       <View style={styles.figures}>
         <Animated.View style={motion}>
-          <Label testID="score-readout" type="readout" tone={score === null ? "muted" : "text"}>
+          <Label
+            testID="score-readout"
+            type="readout"
+            tone={score === null ? "muted" : "text"}
+            style={score === null && styles.unscored}
+          >
             {formatScore(score)}
           </Label>
         </Animated.View>
@@ -50,5 +55,6 @@ export function ScoreReadout({ score, hint }: { score: Score; hint?: string }): 
 const styles = StyleSheet.create({
   readout: { alignItems: "center", marginTop: -SMALL_GAP, marginBottom: -12 },
   figures: { flexDirection: "row", alignItems: "baseline", gap: SMALL_GAP },
+  unscored: { fontWeight: "300" },
   hint: { marginBottom: SMALL_GAP },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Group } from "@/components/ui/group";
 import { Label } from "@/components/ui/label";
@@ -24,7 +24,8 @@ export function DataNotes(): ReactNode {
   return (
     <Group>
       {Object.entries(NOTES).map(([subject, note]) => (
-        <View key={subject} style={styles.note}>
+        // Focusable in a browser, so that a keyboard can scroll this text-only screen.
+        <View key={subject} tabIndex={Platform.select({ web: 0 })} style={styles.note}>
           <Label type="strong" headingLevel={2}>
             {subject}
           </Label>

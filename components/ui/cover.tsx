@@ -7,7 +7,7 @@ import { usePalette } from "@/hooks/use-palette";
 
 import { Label } from "./label";
 
-const PLACEHOLDER_LOOKS = [PAIRINGS.watching, PAIRINGS.watched, PAIRINGS.plan, PAIRINGS.quiet];
+const PLACEHOLDER_LOOKS = [PAIRINGS.watching, PAIRINGS.watched, PAIRINGS.plan];
 
 interface CoverProps {
   show: { title: string; coverUrl: string | null };

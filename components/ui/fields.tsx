@@ -91,7 +91,13 @@ export function SearchField({ isBusy, onChangeText, ...input }: SearchFieldProps
       </View>
       {hasText && (
         <View style={styles.clear}>
-          <RoundButton label="Clear text" glyph="close" look="quiet" onPress={clear} />
+          <RoundButton
+            label="Clear text"
+            glyph="close"
+            look="quiet"
+            fill={undefined}
+            onPress={clear}
+          />
         </View>
       )}
     </View>

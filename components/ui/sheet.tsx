@@ -59,6 +59,7 @@ export function Sheet({ title, isDraggable = true, onClose, children }: SheetPro
           enablePanDownToClose
           enableContentPanningGesture={isDraggable}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           topInset={top + GAP}
           animatedIndex={openness}
           animationConfigs={SLIDE}

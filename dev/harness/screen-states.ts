@@ -84,7 +84,7 @@ export const SCREEN_STATES = {
     expectedText: "Tens",
   },
   "detail-watching": { path: "/entry/e4", buttons: ["Minus 1"], expectedText: "Undo" },
-  "detail-unscored": { path: "/entry/e5", expectedText: "Score it to see" },
+  "detail-unscored": { path: "/entry/e5", expectedText: "next higher title" },
   "detail-long-title": { log: LONG_TEXT_LOG, path: "/entry/e1", expectedText: "Clear score" },
   "detail-notes": { path: "/entry/e0/notes", expectedText: "/ 500" },
   "detail-menu": { path: "/entry/e3", buttons: ["More"], expectedText: "Share card" },

@@ -29,7 +29,10 @@ export const test = baseTest.extend<object, WorkerFixtures>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
     async ({}, provideFixture) => {
-      const server = await startDevServer({ databaseUrl: databaseUrlFor("hyakulog_test") });
+      const server = await startDevServer({
+        databaseUrl: databaseUrlFor("hyakulog_test"),
+        env: { LOG_LEVEL: "silent" },
+      });
       await provideFixture(server);
       await server.close();
     },
