@@ -1,7 +1,5 @@
 import { defineConfig } from "@playwright/test";
 
-import { PHONE_VIEWPORT } from "./dev/harness/browser";
-
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/global-setup.ts",
@@ -10,5 +8,5 @@ export default defineConfig({
   reporter: "dot",
   timeout: 90_000,
   expect: { timeout: 10_000 },
-  use: { viewport: PHONE_VIEWPORT, locale: "en-US", actionTimeout: 15_000 },
+  use: { locale: "en-US", actionTimeout: 15_000 },
 });

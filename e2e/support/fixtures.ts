@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { getLaunchOptions } from "@/dev/harness/browser";
+import { getLaunchOptions, PHONE_VIEWPORT } from "@/dev/harness/browser";
 import { serveWebApp, type WebAppServer } from "@/dev/harness/web-app";
 import { databaseUrlFor } from "@/dev/server/database";
 import { startDevServer, type DevServer } from "@/dev/server/root";
@@ -16,6 +16,8 @@ const NETWORK_ERROR_PREFIX = "Failed to load resource";
 
 export const test = baseTest.extend<object, WorkerFixtures>({
   entryPoint: ["dev", { scope: "worker", option: true }],
+
+  viewport: PHONE_VIEWPORT,
 
   webApp: [
     async ({ entryPoint }, provideFixture) => {
