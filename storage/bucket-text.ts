@@ -14,7 +14,10 @@ export interface BucketContent<Item> {
   unreadable: string[] | null;
 }
 
-function checksumLine(body: string): string {
+/** One character between the end of a record and the next record or the checksum. */
+const CORRUPT_LINE_BREAK = /(?<=[\]}]).(?=[[{]"|#[0-9a-f]{8}$)/s;
+
+function formatChecksumLine(body: string): string {
   return `#${(crc32(body) >>> 0).toString(16).padStart(8, "0")}`;
 }
 
@@ -25,7 +28,7 @@ export function writeLine<Item>(item: Item, format: LineFormat<Item>): string {
 /** One record a line, so that a damaged byte costs one record. A checksum ends it. */
 export function writeBucket<Item>(items: readonly Item[], format: LineFormat<Item>): string {
   const body = items.map((item) => `${writeLine(item, format)}\n`).join("");
-  return body + checksumLine(body);
+  return body + formatChecksumLine(body);
 }
 
 export function readBucket<Item>(text: string, format: LineFormat<Item>): BucketContent<Item> {
@@ -34,18 +37,27 @@ export function readBucket<Item>(text: string, format: LineFormat<Item>): Bucket
   const readLine = (line: string): unknown => format.unpack(JSON.parse(line));
 
   // What we wrote needs no validation, which would be most of the cost of a launch.
-  if (lastLine === checksumLine(text.slice(0, text.length - lastLine.length))) {
+  if (lastLine === formatChecksumLine(text.slice(0, text.length - lastLine.length))) {
     return { items: lines.slice(0, -1).map(readLine) as Item[], unreadable: null };
   }
 
+  function parseRecord(line: string): Item | undefined {
+    try {
+      return format.schema.parse(readLine(line));
+    } catch {
+      return undefined;
+    }
+  }
+
+  const recordTexts = lines.flatMap((line) =>
+    parseRecord(line) === undefined ? line.split(CORRUPT_LINE_BREAK) : line,
+  );
   const items: Item[] = [];
   const unreadable: string[] = [];
-  for (const line of lines) {
-    try {
-      items.push(format.schema.parse(readLine(line)));
-    } catch {
-      unreadable.push(line);
-    }
+  for (const recordText of recordTexts) {
+    const item = parseRecord(recordText);
+    if (item === undefined) unreadable.push(recordText);
+    else items.push(item);
   }
   return { items, unreadable };
 }
