@@ -44,7 +44,7 @@ const dark: Palette = {
 export const PALETTES = { light, dark };
 
 /** A text colour with the fill that it stays readable on. */
-export interface Pairing {
+interface Pairing {
   ink: Tone;
   fill: Tone;
 }

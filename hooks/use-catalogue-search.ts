@@ -11,7 +11,7 @@ import { useServices } from "./use-log";
 
 const DEBOUNCE_MS = 300;
 
-export type SearchState = SearchOutcome | { kind: "idle" | "searching" | "offline" };
+type SearchState = SearchOutcome | { kind: "idle" | "searching" | "offline" };
 
 interface CatalogueSearchView {
   state: SearchState;

@@ -13,7 +13,7 @@ export interface Answer {
   verdict: "better" | "worse" | "same" | "skip";
 }
 
-export type ComparisonStep =
+type ComparisonStep =
   | { kind: "ask"; rival: Rung; mostLeft: number }
   | { kind: "propose"; score: number }
   | { kind: "nothing-left" };

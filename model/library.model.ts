@@ -22,7 +22,7 @@ interface SeasonRow {
 
 export type LibraryRow = Entry | SeriesRow | SeasonRow;
 
-export interface LibraryQuery {
+interface LibraryQuery {
   status: StatusFilter;
   text: string;
   closedSeriesIds: ReadonlySet<string>;

@@ -1,4 +1,4 @@
-export interface ListChange<Item> {
+interface ListChange<Item> {
   added: readonly Item[];
   removed: ReadonlySet<Item>;
 }

@@ -82,7 +82,7 @@ function placeOf(item: Sortable, sorted: readonly Sortable[], order: Order): num
 
 const MOST_INSERTIONS = 200;
 
-export type Sorter<Item> = (items: readonly Item[], sort: Sort) => readonly Item[];
+type Sorter<Item> = (items: readonly Item[], sort: Sort) => readonly Item[];
 
 /** Remembers each order that it has made, so that an edit moves one item and sorts nothing. */
 export function createSorter<Item extends Sortable>(): Sorter<Item> {

@@ -20,7 +20,7 @@ export function isInBand({ score }: Entry, { from, to }: ScoreBand): boolean {
   return score !== null && score >= from && score <= to;
 }
 
-export interface Statistics {
+interface Statistics {
   scored: number;
   average: number | null;
   median: number | null;

@@ -22,7 +22,7 @@ export class NewerLogError extends Error {
   override name = "NewerLogError";
 }
 
-export interface FoundHead {
+interface FoundHead {
   head: Head;
   condition: "whole" | "damaged" | "missing";
   /** A restore or an import was cut off, and its copy is still there. */

@@ -13,7 +13,7 @@ export interface StoredLog {
   bringBack(current: Log): Promise<Log>;
 }
 
-export interface OpenedLog {
+interface OpenedLog {
   stored: StoredLog;
   log: Log;
   isDamaged: boolean;

@@ -8,7 +8,7 @@ export interface Bucket<Item> extends BucketContent<Item> {
   isDirty: boolean;
 }
 
-export interface FoundTable<Item> {
+interface FoundTable<Item> {
   /** Leaves out any that storage refused to read, so that nothing is written over them. */
   buckets: Bucket<Item>[];
   isDamaged: boolean;

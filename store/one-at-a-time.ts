@@ -1,4 +1,4 @@
-export type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 export function oneAtATime(): Queue {
   let last: Promise<unknown> = Promise.resolve();

@@ -19,7 +19,7 @@ interface Remarks {
   waitsFor: ("scale" | "dateOrder")[];
 }
 
-export interface RowFields extends Remarks {
+interface RowFields extends Remarks {
   fields: Pick<Entry, Exclude<Field, "status">>;
 }
 

@@ -1,7 +1,7 @@
 import type { Entry } from "@/model";
 
 /** What tells one show from another. */
-export interface ShowKey extends Pick<Entry, "malId" | "year"> {
+interface ShowKey extends Pick<Entry, "malId" | "year"> {
   name: string;
 }
 

@@ -7,7 +7,7 @@ import { Group } from "./group";
 import { ActionRow } from "./rows";
 import { Sheet } from "./sheet";
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   onPress: () => unknown;
   glyph?: GlyphName;

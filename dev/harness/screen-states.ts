@@ -18,7 +18,7 @@ import {
 import { buildLog, buildShowcaseLog } from "./sample-log";
 
 /** How to reach one state of a screen. The steps run in the order of these fields. */
-export interface ScreenState {
+interface ScreenState {
   /** Defaults to the showcase log. */
   log?: Log;
   switches?: Partial<Switches>;

@@ -1,5 +1,4 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto";
-
+import { createNodeDevice } from "@/dev/harness/node-device";
 import { serializeLog } from "@/dev/harness/serialize-log";
 import { createMemoryKeyValues } from "@/dev/memory-key-values";
 import type { Log } from "@/model";
@@ -14,13 +13,7 @@ export async function createSeededStorage(log: Log) {
 export function createTestStore(keyValues: KeyValues, services: Services) {
   return createLogStore({
     services,
-    device: {
-      keyValues,
-      newId: randomUUID,
-      newSecret: () => randomBytes(32).toString("hex"),
-      sha256: async (text) => createHash("sha256").update(text).digest("hex"),
-      afterPaint: async () => undefined,
-    },
+    device: createNodeDevice(keyValues),
   });
 }
 

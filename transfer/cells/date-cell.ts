@@ -1,7 +1,7 @@
 import type { DateOrder } from "../types";
 import { foldCell } from "./cell-text";
 
-export interface DateReading {
+interface DateReading {
   /** As an entry stores it: "2021", "2021-06" or "2021-06-20". */
   date: string;
   /** The order that this reading supposes, or null where the spelling leaves no doubt. */

@@ -3,7 +3,7 @@ import { MAX_EPISODES } from "@/model";
 import { foldCell } from "./cell-text";
 import { readDate } from "./date-cell";
 
-export interface EpisodeReading {
+interface EpisodeReading {
   count: number;
   /** Set where the cell is such as "5/12"; null for "5/?". */
   total?: number | null;

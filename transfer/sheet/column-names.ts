@@ -1,7 +1,7 @@
 import { foldCell } from "../cells/cell-text";
 import type { Field } from "../types";
 
-export interface Meaning {
+interface Meaning {
   field: Field;
   /** 0 for the field's most usual name. */
   rarity: number;
