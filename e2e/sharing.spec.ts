@@ -17,7 +17,7 @@ import {
   test,
 } from "./support";
 
-const COVER_URL = `${API_ORIGIN}/dev/covers/457.svg`;
+const COVER_URL = `${API_ORIGIN}/dev/covers/457.jpg`;
 const LOG = buildLog([{ title: "Mushishi", coverUrl: COVER_URL, score: 87, note: "Private note" }]);
 
 /** Clicks `buttonName` and returns the body of the resulting POST. */

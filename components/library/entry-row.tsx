@@ -23,7 +23,7 @@ export function EntryRow({ entry, isSeason, onCycleStatus, onMenu }: EntryRowPro
     <View style={[rowStyles.row, isSeason && rowStyles.season]}>
       <EntryLink
         entry={entry}
-        coverWidth={isSeason ? 38 : undefined}
+        coverWidth={isSeason ? 41 : undefined}
         onLongPress={() => onMenu(entry)}
         style={rowStyles.link}
       />

@@ -9,6 +9,9 @@ import { usePalette } from "@/hooks/use-palette";
 // Left on, the list follows a row when the order changes.
 const STAY_PUT = { disabled: true };
 
+/** Points rendered beyond each edge of the viewport: about three rows. */
+const DRAW_DISTANCE = 250;
+
 interface LongListProps<Item> extends FlashListProps<Item> {
   /** The list goes back to its top when this changes. */
   queryKey?: unknown;
@@ -31,6 +34,7 @@ export function LongList<Item>({ queryKey, ...list }: LongListProps<Item>): Reac
     <FlashList
       ref={ref}
       maintainVisibleContentPosition={STAY_PUT}
+      drawDistance={DRAW_DISTANCE}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       // A browser takes any scroll for a drag, and would blur the field that is filtering the list.

@@ -28,11 +28,11 @@ export function TitleLine({
     <View style={styles.line}>
       <Cover show={show} width={coverWidth} />
       <View style={styles.words}>
-        <Label type="strong" numberOfLines={2}>
+        <Label type="strong" numberOfLines={2} style={styles.title}>
           {show.title}
         </Label>
         {!!facts && (
-          <Label type="caption" tone="muted" numberOfLines={1}>
+          <Label type="caption" tone="muted" numberOfLines={1} style={styles.facts}>
             {facts}
           </Label>
         )}
@@ -50,4 +50,7 @@ export function TitleLine({
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: SMALL_GAP },
   words: { flex: 1, gap: 2 },
+  // Explicit line heights keep a row's height equal across scripts, so the list need not re-layout.
+  title: { lineHeight: 20 },
+  facts: { lineHeight: 16 },
 });

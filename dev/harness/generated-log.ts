@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 
 import { createSeries, localDay, STATUSES, type Entry, type Log } from "@/model";
 
-import { coverUrlAt } from "../server/cover-routes";
+import { buildCoverUrl } from "../server/cover-routes";
 import { API_ORIGIN } from "./browser";
 import { buildLog } from "./sample-log";
 
@@ -53,7 +53,7 @@ export function generateLog(entryCount: number, seed: number): Log {
         title: `${fields.title} ${index}`,
         format: "TV",
         malId: index + 1,
-        coverUrl: coverUrlAt(API_ORIGIN, index),
+        coverUrl: buildCoverUrl(API_ORIGIN, index),
         seriesId: isSeason ? `s${Math.floor(index / SERIES_INTERVAL)}` : null,
       };
     });

@@ -1,6 +1,6 @@
 import { createEntry, createSeries, EMPTY_LOG, type Entry, type Log, type Settings } from "@/model";
 
-import { coverUrlAt } from "../server/cover-routes";
+import { buildCoverUrl } from "../server/cover-routes";
 import { SAMPLE_SHOWS } from "../server/shows";
 import { API_ORIGIN } from "./browser";
 
@@ -38,7 +38,7 @@ export function buildShowcaseLog(settings: Partial<Settings> = {}): Log {
     ({ catalogue, cover, ...show }, index): Partial<Entry> => ({
       ...show,
       source: "import",
-      coverUrl: cover === "none" ? null : coverUrlAt(API_ORIGIN, show.malId),
+      coverUrl: cover === "none" ? null : buildCoverUrl(API_ORIGIN, show.malId),
       status: "watched",
       score: 85 - (show.malId % 17) - (show.malId % 23),
       finishedAt: `${2021 + (show.malId % 5)}-06-15`,

@@ -1,7 +1,7 @@
 import type { CatalogueName, CatalogueSearch, SearchResult } from "@/contract/search";
 import { foldForMatching } from "@/model/text.model";
 
-import { coverUrlAt } from "./cover-routes";
+import { buildCoverUrl } from "./cover-routes";
 import { SAMPLE_SHOWS, type SampleShow } from "./shows";
 import { obey, type Switches } from "./switches";
 
@@ -23,7 +23,7 @@ export function createCatalogue(
       return bestMatches(listed, text).map(({ catalogue, cover, ...show }) => ({
         ...show,
         sourceId: FIRST_ID[name] + show.malId,
-        coverUrl: cover === "catalogue" ? coverUrlAt(origin, show.malId) : null,
+        coverUrl: cover === "catalogue" ? buildCoverUrl(origin, show.malId) : null,
       }));
     },
   };

@@ -64,7 +64,7 @@ test.each(["localhost", "127.0.0.1"])(
     const caller = callsTo((await startTestDevServer()).url.replace("localhost", host));
     const [{ coverUrl }] = (await caller.json("/search/primary?q=frieren")).results;
     const { slug, url } = await caller.share("card", [shareItem({ coverUrl })]);
-    expect(coverUrl).toBe(`${caller.url}/dev/covers/52991.svg`);
+    expect(coverUrl).toBe(`${caller.url}/dev/covers/52991.jpg`);
     expect(url).toBe(`${caller.url}/s/${slug}`);
     expect(await caller.page(slug)).toContain(`<img src="${coverUrl}"`);
   },
