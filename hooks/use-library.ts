@@ -1,4 +1,5 @@
-import { useMemo, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import {
   createSorter,
@@ -26,7 +27,10 @@ export interface Library extends LibraryView {
 }
 
 export function useLibrary(text: string): Library {
-  const entries = useEntries();
+  const currentEntries = useEntries();
+  const deferredEntries = useDeferredValue(currentEntries);
+  // An edit on a screen above the library is painted before the library updates.
+  const entries = useIsFocused() ? currentEntries : deferredEntries;
   const series = useAllSeries();
   const sort = useSetting("sort");
   const status = useSetting("filter");

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 
 import { LogBanners } from "@/components/backup/log-banners";
 import { SearchField } from "@/components/ui/fields";
@@ -29,7 +29,7 @@ function FilledLibrary(): ReactNode {
   const sort = useSetting("sort");
   const filter = useSetting("filter");
   const [text, setText] = useState("");
-  const library = useLibrary(text);
+  const library = useLibrary(useDeferredValue(text));
 
   return (
     <>

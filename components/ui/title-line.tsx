@@ -1,11 +1,15 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SMALL_GAP } from "@/constants/theme";
 import { formatScore, type Score } from "@/model";
 
 import { Cover } from "./cover";
 import { Label } from "./label";
+
+// Breakpoints for the window width divided by the font scale.
+const THREE_LINE_MAX_WIDTH = 350;
+const COVER_MIN_WIDTH = 270;
 
 interface TitleLineProps {
   show: { title: string; coverUrl: string | null };
@@ -24,15 +28,23 @@ export function TitleLine({
   coverWidth = 48,
   children,
 }: TitleLineProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const titleLineCount = scaledWidth < THREE_LINE_MAX_WIDTH ? 3 : 2;
   return (
     <View style={styles.line}>
-      <Cover show={show} width={coverWidth} />
+      {scaledWidth >= COVER_MIN_WIDTH && <Cover show={show} width={coverWidth} />}
       <View style={styles.words}>
-        <Label type="strong" numberOfLines={2} style={styles.title}>
+        <Label type="strong" numberOfLines={titleLineCount} style={styles.title}>
           {show.title}
         </Label>
         {!!facts && (
-          <Label type="caption" tone="muted" numberOfLines={1} style={styles.facts}>
+          <Label
+            type="caption"
+            tone="muted"
+            numberOfLines={titleLineCount - 1}
+            style={styles.facts}
+          >
             {facts}
           </Label>
         )}
