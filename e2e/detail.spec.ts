@@ -70,6 +70,13 @@ test("a note is limited to 500 code points", async ({ page }) => {
   await expect(getTextbox(page, "Note")).toHaveValue("🌸".repeat(500));
 });
 
+test("a note stays editable after a truncation", async ({ page }) => {
+  await launchApp(page, buildLog([{}]), "/entry/e0/notes");
+  await getTextbox(page, "Note").fill("a".repeat(499));
+  for (const key of ["b", "c", "d", "Backspace", "Backspace", "e"]) await page.keyboard.press(key);
+  await expectStoredEntry(page, { note: `${"a".repeat(498)}e` });
+});
+
 test("a note typed just before a relaunch is kept", async ({ page }) => {
   await launchApp(page, buildLog([{}]), "/entry/e0/notes");
   await getTextbox(page, "Note").fill("Last words");

@@ -4,18 +4,18 @@ import { commonEnds } from "./list-change.model";
 import { cutToLimit } from "./text.model";
 
 /**
- * Null when `typed` fits. Otherwise it shortens what was just put in, so that a paste in the
- * middle doesn't push the old ending out.
+ * Limits `nextText` to `maxLength` code points by truncating the part inserted since
+ * `previousText`, so that a paste in the middle does not remove the existing suffix.
  */
-export function trimInsertion(
-  before: string,
-  typed: string,
-  limit: number,
-): { text: string; caret: number } | null {
-  if (fitsCodePoints(typed, limit)) return null;
-  const old = Array.from(before);
-  const now = Array.from(typed);
-  const { tail } = commonEnds(old, now);
-  const front = cutToLimit(now.slice(0, now.length - tail).join(""), limit - tail);
-  return { text: front + now.slice(now.length - tail).join(""), caret: front.length };
+export function truncateInsertion(
+  previousText: string,
+  nextText: string,
+  maxLength: number,
+): string {
+  if (fitsCodePoints(nextText, maxLength)) return nextText;
+  const codePoints = Array.from(nextText);
+  const suffixLength = commonEnds(Array.from(previousText), codePoints).tail;
+  const suffixIndex = codePoints.length - suffixLength;
+  const prefix = cutToLimit(codePoints.slice(0, suffixIndex).join(""), maxLength - suffixLength);
+  return prefix + codePoints.slice(suffixIndex).join("");
 }

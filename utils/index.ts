@@ -7,4 +7,3 @@ export * from "./link-sharing.util";
 export * from "./navigation.util";
 export * from "./paint.util";
 export * from "./secret.util";
-export * from "./text-input.util";

@@ -1,13 +1,12 @@
-import { useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Input } from "@/components/ui/fields";
 import { Label } from "@/components/ui/label";
 import { GAP, SMALL_GAP } from "@/constants/theme";
 import { countCodePoints, MAX_NOTE_LENGTH } from "@/contract/text";
 import { useTypingRun } from "@/hooks/use-typing-run";
-import { trimInsertion } from "@/model";
-import { overwriteInput } from "@/utils";
+import { truncateInsertion } from "@/model";
 
 interface NoteFieldProps {
   label: string;
@@ -17,46 +16,47 @@ interface NoteFieldProps {
 }
 
 export function NoteField({ label, placeholder, text, onChange }: NoteFieldProps): ReactNode {
-  const input = useRef<TextInput>(null);
   const { continueRun, endRun } = useTypingRun();
-  const [typed, setTyped] = useState({ text, wasCut: false });
-  const [mount, setMount] = useState({ count: 0, text });
-  const [lastText, setLastText] = useState(text);
+  const [typed, setTyped] = useState({ text, isTruncated: false });
+  const [input, setInput] = useState({ key: 0, defaultValue: text });
+  const [previousText, setPreviousText] = useState(text);
 
-  // The field owns its text. A change from elsewhere, such as Undo, gets a new field.
-  if (text !== lastText) {
-    setLastText(text);
+  // The input is uncontrolled, so an external change to `text`, such as Undo, remounts it.
+  if (text !== previousText) {
+    setPreviousText(text);
     if (text !== typed.text) {
-      setTyped({ text, wasCut: false });
-      setMount({ count: mount.count + 1, text });
+      setTyped({ text, isTruncated: false });
+      setInput({ key: input.key + 1, defaultValue: text });
     }
   }
 
-  function type(entered: string): void {
-    const trimmed = trimInsertion(text, entered, MAX_NOTE_LENGTH);
-    if (trimmed && input.current) overwriteInput(input.current, trimmed.text, trimmed.caret);
-    const kept = trimmed?.text ?? entered;
-    setTyped({ text: kept, wasCut: trimmed !== null });
-    onChange(kept, continueRun());
+  function handleChangeText(inputText: string): void {
+    const nextText = truncateInsertion(text, inputText, MAX_NOTE_LENGTH);
+    const isTruncated = nextText !== inputText;
+    setTyped({ text: nextText, isTruncated });
+    // Without `value`, the native text prop falls back to `defaultValue`, so the two must match.
+    if (isTruncated) setInput({ ...input, defaultValue: nextText });
+    onChange(nextText, continueRun());
   }
 
   return (
     <View style={styles.field}>
       <Input
-        key={mount.count}
-        ref={input}
+        key={input.key}
         label={label}
         placeholder={placeholder}
-        defaultValue={mount.text}
+        defaultValue={input.defaultValue}
+        // Controlled only after a truncation, which makes React Native overwrite the native text.
+        value={typed.isTruncated ? typed.text : undefined}
         multiline
         scrollEnabled={false}
-        onChangeText={type}
+        onChangeText={handleChangeText}
         onBlur={endRun}
         style={styles.input}
       />
       <View style={styles.foot}>
         <Label type="caption" tone="danger" aria-live="polite" style={styles.warning}>
-          {typed.wasCut ? "That's the limit, so the rest was left out." : ""}
+          {typed.isTruncated ? "That's the limit, so the rest was left out." : ""}
         </Label>
         <Label type="caption" tone="muted">
           {`${countCodePoints(text)} / ${MAX_NOTE_LENGTH}`}

@@ -33,6 +33,12 @@ export function ScoreSlider({ score, dragged, onDrag, onChange }: ScoreSliderPro
   const isDragging = useRef(false);
   const shown = dragged ?? score;
 
+  function handleValueChange(value: number): void {
+    if (isDragging.current) return onDrag(clampScore(value));
+    // Outside a drag, this is a phone's screen reader. On web it only echoes the `value` prop.
+    if (Platform.OS !== "web") onChange(clampScore(value));
+  }
+
   function endDrag(value: number | null): void {
     isDragging.current = false;
     if (value !== null) onChange(clampScore(value));
@@ -65,8 +71,7 @@ export function ScoreSlider({ score, dragged, onDrag, onChange }: ScoreSliderPro
         step={1}
         tapToSeek
         onSlidingStart={() => (isDragging.current = true)}
-        // A screen reader changes the value with no drag around it.
-        onValueChange={(value) => (isDragging.current ? onDrag : onChange)(clampScore(value))}
+        onValueChange={handleValueChange}
         onSlidingComplete={endDrag}
         minimumTrackTintColor={shown === null ? line : tint}
         maximumTrackTintColor={line}
@@ -103,7 +108,8 @@ function Ticks(): ReactNode {
 const INSET = Platform.select({ web: 10, android: 16, default: 14 });
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_SIZE },
+  // Without touchAction, a browser treats a touch drag as a scroll.
+  slider: { height: TOUCH_SIZE, ...Platform.select({ web: { touchAction: "none" } }) },
   ticks: { marginTop: -8, gap: 3, pointerEvents: "none" },
   spread: { flexDirection: "row", justifyContent: "space-between" },
   marks: { marginHorizontal: INSET },

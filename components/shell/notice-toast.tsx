@@ -1,6 +1,6 @@
 import { usePathname } from "expo-router";
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View, type FlexAlignType } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -40,10 +40,16 @@ export function NoticeToast(): ReactNode {
   );
 }
 
+/** Positions the notice over the part of the top bar that has no buttons on `pathname`. */
+function getNoticeAlignment(pathname: string): FlexAlignType {
+  if (pathname === "/") return "flex-start";
+  const hasMoreButton = pathname.startsWith("/entry/") || pathname.startsWith("/series/");
+  return hasMoreButton ? "center" : "flex-end";
+}
+
 function Pill({ text, isError, action }: Notice): ReactNode {
   const backgroundColor = usePalette()[isError ? "danger" : "text"];
-  // The middle of the library's top bar has buttons, so there it covers the title.
-  const alignSelf = usePathname() === "/" ? "flex-start" : "center";
+  const alignSelf = getNoticeAlignment(usePathname());
   return (
     <View style={[styles.pill, { backgroundColor, alignSelf }]}>
       <Label type="small" tone="panel" style={styles.text}>
