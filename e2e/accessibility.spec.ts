@@ -11,11 +11,12 @@ import {
   getScoreReadout,
   getSwitch,
   launchApp,
+  setColorScheme,
   test,
 } from "./support";
 
 async function findAxeViolations(page: Page, colorScheme: "light" | "dark") {
-  await page.emulateMedia({ colorScheme });
+  await setColorScheme(page, colorScheme);
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].html}`);
 }

@@ -1,3 +1,5 @@
+import { failStorageWrites } from "@/dev/harness/browser";
+
 import {
   buildLog,
   clickButtons,
@@ -135,16 +137,11 @@ test("an unknown entry id links back to the library", async ({ page }) => {
 
 test("a failed write keeps the edit on screen and is retried", async ({ page }) => {
   await launchApp(page, buildLog([{ score: 70 }]), "/entry/e0");
-  const originalSetItem = await page.evaluateHandle(() => Storage.prototype.setItem);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException("Quota exceeded", "QuotaExceededError");
-    };
-  });
+  const restoreWrites = await failStorageWrites(page);
   await clickButtons(page, "Plus 1");
   await expect(getVisibleText(page, "Couldn't save")).toBeVisible();
   await expect(getScoreReadout(page)).toHaveText("71");
-  await originalSetItem.evaluate((setItem) => void (Storage.prototype.setItem = setItem));
+  await restoreWrites();
   await expectStoredEntry(page, { score: 71 });
 });
 

@@ -11,7 +11,7 @@ const HOLD_MS = 2000;
 export function useHeldEntries(
   entries: readonly Entry[],
   queryKey: string,
-): { arranged: readonly Entry[]; hold: () => void } {
+): { layoutEntries: readonly Entry[]; hold: () => void } {
   const [taps, setTaps] = useState(0);
   const [shown, setShown] = useState({ entries, queryKey });
   const isSameQuery = shown.queryKey === queryKey;
@@ -28,5 +28,5 @@ export function useHeldEntries(
     setTaps((count) => count + 1);
   }
 
-  return { arranged: isHeld ? shown.entries : entries, hold };
+  return { layoutEntries: isHeld ? shown.entries : entries, hold };
 }

@@ -21,7 +21,7 @@ export interface Library extends LibraryView {
   /** Changes with the sort and the filters. */
   queryKey: string;
   /** The current state of entries whose rows are being held in place, by id. */
-  fresher: ReadonlyMap<string, Entry>;
+  updatedEntriesById: ReadonlyMap<string, Entry>;
   cycleStatus: (entry: Entry) => void;
   toggleSeries: (id: string) => void;
 }
@@ -40,11 +40,11 @@ export function useLibrary(text: string): Library {
   const [closedSeriesIds, setClosedSeriesIds] = useState<ReadonlySet<string>>(new Set());
   const queryKey = `${sort.key} ${sort.dir} ${status} ${text}`;
 
-  const { arranged, hold } = useHeldEntries(entries, queryKey);
+  const { layoutEntries, hold } = useHeldEntries(entries, queryKey);
 
   const items = useMemo(
-    () => (isGrouping ? groupSeasons(arranged, series) : arranged),
-    [isGrouping, arranged, series],
+    () => (isGrouping ? groupSeasons(layoutEntries, series) : layoutEntries),
+    [isGrouping, layoutEntries, series],
   );
   const view = useMemo(
     () => viewLibrary(sortItems(items, sort), { status, text, closedSeriesIds }),
@@ -60,6 +60,8 @@ export function useLibrary(text: string): Library {
     setClosedSeriesIds((closed) => toggled(closed, id));
   }
 
-  const fresher = new Map(listChange(arranged, entries).added.map((entry) => [entry.id, entry]));
-  return { ...view, queryKey, fresher, cycleStatus, toggleSeries };
+  const updatedEntriesById = new Map(
+    listChange(layoutEntries, entries).added.map((entry) => [entry.id, entry]),
+  );
+  return { ...view, queryKey, updatedEntriesById, cycleStatus, toggleSeries };
 }

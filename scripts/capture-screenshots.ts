@@ -1,8 +1,10 @@
 import { parseArgs } from "node:util";
 
 import { PHONE_VIEWPORT } from "@/dev/harness/browser";
-import { runWithBrowser } from "@/dev/harness/run-with-browser";
+import { setColorScheme } from "@/dev/harness/page-actions";
+import { runWithBrowser, type CreatePage } from "@/dev/harness/run-with-browser";
 import { openScreenState, SCREEN_STATES } from "@/dev/harness/screen-states";
+import type { DevServer } from "@/dev/server/root";
 
 type StateName = keyof typeof SCREEN_STATES;
 
@@ -18,35 +20,28 @@ const REVIEW_VIEWPORTS = [
   { width: 1280, height: 800 },
 ];
 
-// `--review` captures the named states, or all, at every size and in both color schemes.
-const { values, positionals } = parseArgs({
-  options: { review: { type: "boolean" } },
-  allowPositionals: true,
-});
-
-void runWithBrowser(async (createPage, server) => {
-  if (!values.review) {
-    for (const [name, colorScheme] of README_SCREENSHOTS) {
-      const page = await createPage({ colorScheme, deviceScaleFactor: 2 });
-      await openScreenState(page, server, SCREEN_STATES[name]);
-      await page.screenshot({ path: `docs/screenshots/${name}.png` });
-    }
-    return;
+async function captureReadmeScreenshots(createPage: CreatePage, server: DevServer): Promise<void> {
+  for (const [name, colorScheme] of README_SCREENSHOTS) {
+    const page = await createPage({ colorScheme, deviceScaleFactor: 2 });
+    await openScreenState(page, server, SCREEN_STATES[name]);
+    await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
+}
 
-  const names = (positionals.length > 0 ? positionals : Object.keys(SCREEN_STATES)) as StateName[];
-  await Promise.all(
-    REVIEW_VIEWPORTS.map(async (viewport) => {
-      for (const name of names) {
-        const page = await createPage({ viewport });
-        await openScreenState(page, server, SCREEN_STATES[name]);
-        for (const colorScheme of ["light", "dark"] as const) {
-          await page.emulateMedia({ colorScheme });
-          const outputDirectory = `dev/screenshots/${viewport.width}-${colorScheme}`;
-          await page.screenshot({ path: `${outputDirectory}/${name}.png` });
-        }
-        await page.close();
+async function captureReviewScreenshots(createPage: CreatePage, server: DevServer): Promise<void> {
+  for (const viewport of REVIEW_VIEWPORTS) {
+    for (const [name, state] of Object.entries(SCREEN_STATES)) {
+      const page = await createPage({ viewport });
+      await openScreenState(page, server, state);
+      for (const colorScheme of ["light", "dark"] as const) {
+        await setColorScheme(page, colorScheme);
+        const outputDirectory = `dev/screenshots/${viewport.width}-${colorScheme}`;
+        await page.screenshot({ path: `${outputDirectory}/${name}.png` });
       }
-    }),
-  );
-});
+      await page.close();
+    }
+  }
+}
+
+const { review } = parseArgs({ options: { review: { type: "boolean" } } }).values;
+void runWithBrowser(review ? captureReviewScreenshots : captureReadmeScreenshots);

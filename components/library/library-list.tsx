@@ -17,7 +17,7 @@ function kindOf(row: LibraryRow): string {
 }
 
 export function LibraryList({ library }: { library: Library }): ReactNode {
-  const { rows, queryKey, fresher, cycleStatus, toggleSeries } = library;
+  const { rows, queryKey, updatedEntriesById, cycleStatus, toggleSeries } = library;
   const [menuEntry, setMenuEntry] = useState<Entry | null>(null);
 
   function renderRow({ item }: { item: LibraryRow }): ReactElement {
@@ -25,7 +25,7 @@ export function LibraryList({ library }: { library: Library }): ReactNode {
     const entry = "season" in item ? item.season : item;
     return (
       <EntryRow
-        entry={fresher.get(entry.id) ?? entry}
+        entry={updatedEntriesById.get(entry.id) ?? entry}
         isSeason={"season" in item}
         onCycleStatus={cycleStatus}
         onMenu={setMenuEntry}

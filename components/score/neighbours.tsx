@@ -15,7 +15,7 @@ interface NeighboursProps {
 /** Always three lines, so that nothing below it moves during a drag. */
 export function Neighbours({ title, score, ladder }: NeighboursProps): ReactNode {
   const { line } = usePalette();
-  const { above, equal, below } = score === null ? NOWHERE : neighboursOf(score, ladder);
+  const { above, equal, below } = score === null ? NO_NEIGHBOURS : neighboursOf(score, ladder);
   const [noneAbove, noneBelow] =
     score === null
       ? ["Your next higher title shows here", "Your next lower title shows here"]
@@ -35,7 +35,7 @@ export function Neighbours({ title, score, ladder }: NeighboursProps): ReactNode
   );
 }
 
-const NOWHERE = { above: null, equal: null, below: null };
+const NO_NEIGHBOURS = { above: null, equal: null, below: null };
 
 interface LineProps {
   score: Score | undefined;

@@ -7,7 +7,7 @@ import { GAP } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
 
 // Left on, the list follows a row when the order changes.
-const STAY_PUT = { disabled: true };
+const POSITION_TRACKING = { disabled: true };
 
 /** Points rendered beyond each edge of the viewport: about three rows. */
 const DRAW_DISTANCE = 250;
@@ -33,7 +33,7 @@ export function LongList<Item>({ queryKey, ...list }: LongListProps<Item>): Reac
   return (
     <FlashList
       ref={ref}
-      maintainVisibleContentPosition={STAY_PUT}
+      maintainVisibleContentPosition={POSITION_TRACKING}
       drawDistance={DRAW_DISTANCE}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"

@@ -29,3 +29,14 @@ export async function seedLocalStorage(page: Page, log: Log): Promise<void> {
     [...(await serializeLog(log))],
   );
 }
+
+/** Makes every localStorage write throw. Returns a function that restores normal writes. */
+export async function failStorageWrites(page: Page): Promise<() => Promise<void>> {
+  const originalSetItem = await page.evaluateHandle(() => Storage.prototype.setItem);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException("Quota exceeded", "QuotaExceededError");
+    };
+  });
+  return () => originalSetItem.evaluate((setItem) => void (Storage.prototype.setItem = setItem));
+}

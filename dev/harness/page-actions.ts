@@ -59,3 +59,12 @@ export async function revokeOnlyLink(page: Page): Promise<void> {
   await clickButtons(page, "Revoke");
   await clickDialogButton(page, "Revoke");
 }
+
+/** Resolves after the frame in which the app re-renders with `colorScheme`. */
+export async function setColorScheme(page: Page, colorScheme: "light" | "dark"): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}

@@ -6,7 +6,7 @@ import { getLaunchOptions, PHONE_VIEWPORT } from "./browser";
 import { exportWebApp, serveWebApp } from "./web-app";
 
 /** Opens a phone-sized page with its own empty storage. */
-type CreatePage = (options?: BrowserContextOptions) => Promise<Page>;
+export type CreatePage = (options?: BrowserContextOptions) => Promise<Page>;
 
 /** Builds the dev entry point, and runs `task` with the app, the dev server and Chromium started. */
 export async function runWithBrowser(

@@ -5,7 +5,7 @@ import { writeBackup } from "@/transfer/backup-file";
 
 import type { DevServer } from "../server/root";
 import type { Switches } from "../server/switches";
-import { API_ORIGIN, seedLocalStorage } from "./browser";
+import { API_ORIGIN, failStorageWrites, seedLocalStorage } from "./browser";
 import {
   clickButtons,
   createShareLink,
@@ -37,7 +37,8 @@ const LONG_TEXT_LOG = buildLog([
 const SAMPLE_CSV =
   "Title,Score,Status,Finished\nMonster 2,93,Completed,2024-03-02\nNana 2,71,Dropped,\n,50,,\nKaiba,loved it,Watching,\nMushishi,90,Completed,";
 
-const searchFor = (text: string) => (page: Page) => getTextbox(page, "Search anime").fill(text);
+const createSearchStep = (text: string) => (page: Page) =>
+  getTextbox(page, "Search anime").fill(text);
 
 async function shareCard(page: Page): Promise<string> {
   await openShareCardSheet(page, "e3");
@@ -65,15 +66,43 @@ export const SCREEN_STATES = {
     },
     expectedText: "Part of your stored log was damaged",
   },
+  "library-save-failed": {
+    prepare: failStorageWrites,
+    buttons: [/^Status: Watched, Frieren/],
+    expectedText: "Couldn't save",
+  },
+  "other-tab-dialog": {
+    async prepare(page) {
+      await getVisibleText(page, "128 titles").waitFor();
+      await page.evaluate(() => dispatchEvent(new StorageEvent("storage")));
+    },
+    expectedText: "Continue here",
+  },
+  "search-offline": {
+    path: "/search",
+    async prepare(page) {
+      await page.waitForLoadState("networkidle");
+      await page.context().setOffline(true);
+    },
+    expectedText: "You're offline",
+  },
   "sort-menu": { buttons: ["Sort"], expectedText: "Sort by" },
   "update-dialog": { switches: { version: "newer" }, expectedText: "A newer version" },
   "search-idle": { path: "/search", expectedText: "What have you been watching?" },
-  "search-results": { path: "/search", prepare: searchFor("ka"), expectedText: /\d+ results/ },
-  "search-no-results": { path: "/search", prepare: searchFor("zzz"), expectedText: "No results" },
+  "search-results": {
+    path: "/search",
+    prepare: createSearchStep("ka"),
+    expectedText: /\d+ results/,
+  },
+  "search-no-results": {
+    path: "/search",
+    prepare: createSearchStep("zzz"),
+    expectedText: "No results",
+  },
   "search-fallback-failed": {
     switches: { fallback: "failing" },
     path: "/search",
-    prepare: searchFor("zzz"),
+    prepare: createSearchStep("zzz"),
     expectedText: "Extra search unavailable",
   },
   "add-by-hand": { path: "/search", buttons: ["Add by hand", "Add"], expectedText: "be empty" },
@@ -101,6 +130,7 @@ export const SCREEN_STATES = {
     expectedText: "New series name",
   },
   series: { path: "/series/s0", expectedText: "Seasons' average 90" },
+  "add-seasons": { path: "/series/s0", buttons: ["Add seasons"], expectedText: "Mushishi" },
   "share-card": { path: "/entry/e3", buttons: ["More", "Share card"], expectedText: "Create link" },
   "share-list": { buttons: ["Share list"], expectedText: "Create link" },
   "share-created": { prepare: shareCard, expectedText: "Copy link" },
@@ -110,6 +140,14 @@ export const SCREEN_STATES = {
     expectedText: "Couldn't create link",
   },
   links: { prepare: openLinkList, expectedText: "Revoke" },
+  "links-pending": {
+    async prepare(page) {
+      await openLinkList(page);
+      await page.route(`${API_ORIGIN}/shares/*`, (route) => route.abort());
+      await revokeOnlyLink(page);
+    },
+    expectedText: "Pending revoke",
+  },
   "links-empty": { path: "/links", expectedText: "No shared links" },
   "link-contents": { prepare: openLinkList, buttons: [/^View /], expectedText: "visitor will see" },
   scores: { path: "/scores", expectedText: "Median" },
@@ -151,7 +189,7 @@ export const SCREEN_STATES = {
     },
     expectedText: "This link was revoked",
   },
-  "page-not-found": { path: `${API_ORIGIN}/s/unknown`, expectedText: "Hyakulog" },
+  "page-not-found": { path: `${API_ORIGIN}/s/unknown`, expectedText: "Link not found" },
 } satisfies Record<string, ScreenState>;
 
 /** Longer than the sheet and toast transitions. */

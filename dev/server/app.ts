@@ -5,7 +5,7 @@ import { answerErrors, sendJsonRefusal } from "@/server/http/errors";
 import { allowAnyOrigin } from "@/server/http/headers";
 
 import { createCatalogue } from "./catalogue";
-import { coverRoutes } from "./cover-routes";
+import { createCoverRoutes } from "./cover-routes";
 import { switchboard } from "./switchboard";
 import { switchedRoutes } from "./switched-routes";
 import type { Switches } from "./switches";
@@ -19,7 +19,11 @@ export function createDevApp(parts: Omit<AppParts, "services">, switches: Switch
   };
   return express()
     .use(allowAnyOrigin)
-    .use(switchboard(switches), coverRoutes(origin, switches), switchedRoutes(origin, switches))
+    .use(
+      switchboard(switches),
+      createCoverRoutes(origin, switches),
+      switchedRoutes(origin, switches),
+    )
     .use(answerErrors(parts.log, sendJsonRefusal))
     .use(createApp({ ...parts, services }));
 }

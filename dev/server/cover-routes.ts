@@ -11,7 +11,7 @@ export function buildCoverUrl(origin: string, seed: number): string {
   return `${origin}/dev/covers/${seed}.jpg`;
 }
 
-export function coverRoutes(origin: string, switches: Switches): Router {
+export function createCoverRoutes(origin: string, switches: Switches): Router {
   const routes = Router();
 
   // Any number has art, so generated libraries can have covers too.
@@ -25,10 +25,10 @@ export function coverRoutes(origin: string, switches: Switches): Router {
   });
 
   routes.get("/dev/cover-source/:malId", async (request, response) => {
-    const position = switches.covers;
-    await obey(position);
+    const mode = switches.covers;
+    await obey(mode);
     const show = SAMPLE_SHOWS.find(({ malId }) => malId === Number(request.params.malId));
-    const hasCover = show && show.cover !== "none" && position !== "empty";
+    const hasCover = show && show.cover !== "none" && mode !== "empty";
     response.json({ coverUrl: hasCover ? buildCoverUrl(origin, show.malId) : null });
   });
 

@@ -18,7 +18,7 @@ function runComparison(scores: number[], getVerdict: (rivalScore: number) => Ans
   return { answers, result: step };
 }
 
-const answerFrom = (hiddenScore: number) => (rivalScore: number) => {
+const createVerdictOracle = (hiddenScore: number) => (rivalScore: number) => {
   if (hiddenScore === rivalScore) return "same";
   return hiddenScore > rivalScore ? "better" : "worse";
 };
@@ -26,8 +26,10 @@ const answerFrom = (hiddenScore: number) => (rivalScore: number) => {
 test("the proposed score agrees with every answer", () => {
   fc.assert(
     fc.property(scoresArbitrary, scoreArbitrary, (scores, hiddenScore) => {
-      const { answers, result } = runComparison(scores, answerFrom(hiddenScore));
-      const impliedVerdicts = answers.map(({ rival }) => answerFrom(result.score)(rival.score));
+      const { answers, result } = runComparison(scores, createVerdictOracle(hiddenScore));
+      const impliedVerdicts = answers.map(({ rival }) =>
+        createVerdictOracle(result.score)(rival.score),
+      );
       expect(impliedVerdicts).toEqual(answers.map(({ verdict }) => verdict));
     }),
   );
@@ -36,13 +38,13 @@ test("the proposed score agrees with every answer", () => {
 test("a proposal takes at most seven answers", () => {
   const everyScore = Array.from({ length: 101 }, (_value, score) => score);
   for (const score of everyScore) {
-    const { answers } = runComparison(everyScore, answerFrom(score - 0.5));
+    const { answers } = runComparison(everyScore, createVerdictOracle(score - 0.5));
     expect(answers.length).toBeLessThanOrEqual(7);
   }
 });
 
 test("with no integer between two scores, the proposal ties with one", () => {
-  const { result } = runComparison([10, 50, 84, 85, 99], answerFrom(84.5));
+  const { result } = runComparison([10, 50, 84, 85, 99], createVerdictOracle(84.5));
   expect(result).toEqual({ kind: "propose", score: 85 });
 });
 

@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import NetInfo from "@react-native-community/netinfo";
 import { getDocumentAsync } from "expo-document-picker";
 import * as Haptics from "expo-haptics";
 import { act, screen } from "expo-router/testing-library";
@@ -77,3 +78,19 @@ test("leaving the foreground writes a pending backup", async () => {
   await flushUpdates();
   expect(backupStore.write).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [true, 1],
+  [false, 0],
+])(
+  "a launch with isConnected %p makes %i version checks",
+  async (isConnected, expectedCallCount) => {
+    const versionCheck = { latest: jest.fn(async () => null) };
+    await renderApp(buildLog([{}]), "/", { versionCheck });
+    await act(async () => {
+      for (const [listener] of jest.mocked(NetInfo.addEventListener).mock.calls)
+        listener({ isConnected });
+    });
+    expect(versionCheck.latest).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);

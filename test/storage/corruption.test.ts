@@ -13,7 +13,7 @@ const ENTRIES_PER_BUCKET = 3;
 const LOG = generateLog(ENTRY_COUNT, 1);
 const BUCKET_KEY = "hyakulog/copy-1/entries/5";
 
-async function editAndRelaunch(items: Map<string, string>) {
+async function editEntryAndRelaunch(items: Map<string, string>) {
   const store = await launchStore(createMemoryKeyValues(items));
   await store.editEntry(LOG.entries[0].id, { score: 1 });
   return launchStore(store.keyValues);
@@ -27,7 +27,7 @@ test("one corrupt character loses at most one entry, and is reported", async () 
     fc.asyncProperty(fc.nat(bucket.length - 1), characterArbitrary, async (index, character) => {
       fc.pre(bucket[index] !== character);
       const corruptBucket = bucket.slice(0, index) + character + bucket.slice(index + 1);
-      const store = await editAndRelaunch(new Map(intactItems).set(BUCKET_KEY, corruptBucket));
+      const store = await editEntryAndRelaunch(new Map(intactItems).set(BUCKET_KEY, corruptBucket));
       expect(store.getLog().entries.length).toBeGreaterThanOrEqual(ENTRY_COUNT - 1);
       expect(store.getLog().ledger.damaged).toBe(true);
     }),
@@ -37,14 +37,14 @@ test("one corrupt character loses at most one entry, and is reported", async () 
 
 test("an unreadable line is kept after its bucket is repaired", async () => {
   const items = await serializeLog(LOG);
-  const store = await editAndRelaunch(items.set(BUCKET_KEY, '["truncated entry'));
+  const store = await editEntryAndRelaunch(items.set(BUCKET_KEY, '["truncated entry'));
   expect(await store.readSetAside()).toContain('["truncated entry');
 });
 
 test("a missing bucket is reported", async () => {
   const items = await serializeLog(LOG);
   items.delete(BUCKET_KEY);
-  const { entries, ledger } = (await editAndRelaunch(items)).getLog();
+  const { entries, ledger } = (await editEntryAndRelaunch(items)).getLog();
   expect(entries).toHaveLength(ENTRY_COUNT - ENTRIES_PER_BUCKET);
   expect(ledger.damaged).toBe(true);
 });
@@ -52,7 +52,7 @@ test("a missing bucket is reported", async () => {
 test.each(["head", "copy-1/settings/0", "copy-1/ledger/0"])(
   "a corrupt %s loses no entry",
   async (key) => {
-    const store = await editAndRelaunch((await serializeLog(LOG)).set(`hyakulog/${key}`, "{"));
+    const store = await editEntryAndRelaunch((await serializeLog(LOG)).set(`hyakulog/${key}`, "{"));
     expect(store.getLog().entries).toHaveLength(ENTRY_COUNT);
   },
 );

@@ -26,7 +26,7 @@ async function restoreVersion0() {
   return store;
 }
 
-async function launchAndResume(keyValues) {
+async function resumeStore(keyValues) {
   const store = await launchStore(keyValues, { coverSource });
   void store.resume();
   await jest.advanceTimersByTimeAsync(BACKFILL_DURATION_MS);
@@ -51,7 +51,7 @@ test("a failed lookup is repeated after a relaunch", async () => {
   coverSource.byMalId.mockRejectedValueOnce(new Error("HTTP 500"));
   const { keyValues } = await restoreVersion0();
   await jest.advanceTimersByTimeAsync(BACKFILL_DURATION_MS);
-  const store = await launchAndResume(keyValues);
+  const store = await resumeStore(keyValues);
   expect(store.getLog().entries).toEqual(BACKFILLED_ENTRIES);
   expect(coverSource.byMalId).toHaveBeenCalledTimes(11);
 });
@@ -65,6 +65,6 @@ test("undo reverts the user's edit and keeps the backfilled covers", async () =>
 });
 
 test("a store of the current version runs no backfill", async () => {
-  await launchAndResume(await createSeededStorage(LOG));
+  await resumeStore(await createSeededStorage(LOG));
   expect(coverSource.byMalId).not.toHaveBeenCalled();
 });

@@ -97,7 +97,7 @@ async function createSimulation() {
 }
 
 describe.each(FAULT_KINDS)("with the fault %s at every write index", (kind) => {
-  async function runAfterImport(name: OperationName, fault: Fault | null) {
+  async function runOperationAfterImport(name: OperationName, fault: Fault | null) {
     const { runOperation } = await createSimulation();
     // An import leaves a copy to revert to, and a backup due.
     await runOperation("import", null);
@@ -105,10 +105,10 @@ describe.each(FAULT_KINDS)("with the fault %s at every write index", (kind) => {
   }
 
   test.each(Object.keys(OPERATIONS))("%s is atomic", async (name) => {
-    const writeCount = await runAfterImport(name, null);
+    const writeCount = await runOperationAfterImport(name, null);
     expect(writeCount).toBeGreaterThan(0);
     for (let writeIndex = 0; writeIndex < writeCount; writeIndex++) {
-      await runAfterImport(name, { kind, writeIndex });
+      await runOperationAfterImport(name, { kind, writeIndex });
     }
   });
 });
