@@ -2,6 +2,7 @@ import type { z } from "zod";
 
 import { withDeadline } from "@/contract/deadline";
 import { ERROR_STATUS, errorResponseSchema, type ErrorCode } from "@/contract/errors";
+import { parseJson } from "@/transfer/parse-json";
 
 export const SERVER_DEADLINE_MS = 10_000;
 
@@ -49,12 +50,4 @@ export function isRefusal(answer: Answer, code: ErrorCode): boolean {
     answer.status === ERROR_STATUS[code] &&
     errorResponseSchema.safeParse(answer.json).data?.error.code === code
   );
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

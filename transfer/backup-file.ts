@@ -13,6 +13,7 @@ import {
 } from "@/model";
 
 import { decodeText, FileError, refuseOversized } from "./file-text";
+import { parseJson } from "./parse-json";
 
 const WHAT_TO_PICK =
   "Pick a file made by “Save backup file”. For another tracker's list or a spreadsheet, use “Import a list”.";
@@ -34,14 +35,6 @@ const CUT_OFF = "This backup is cut off or damaged. Try another copy of it.";
 
 function startsLikeBackup(text: string): boolean {
   return /"app"\s*:\s*"hyakulog"/.test(text);
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** Checks all of it, and throws a `FileError` that names the first fault. */

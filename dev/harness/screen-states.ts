@@ -130,7 +130,7 @@ export const SCREEN_STATES = {
     expectedText: "New series name",
   },
   series: { path: "/series/s0", expectedText: "Seasons' average 90" },
-  "add-seasons": { path: "/series/s0", buttons: ["Add seasons"], expectedText: "Mushishi" },
+  "add-seasons": { path: "/series/s0", buttons: ["Add seasons"], expectedText: "Dandadan" },
   "share-card": { path: "/entry/e3", buttons: ["More", "Share card"], expectedText: "Create link" },
   "share-list": { buttons: ["Share list"], expectedText: "Create link" },
   "share-created": { prepare: shareCard, expectedText: "Copy link" },

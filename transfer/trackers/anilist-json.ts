@@ -1,3 +1,4 @@
+import { parseJson } from "../parse-json";
 import { refusal, refuseTooManyRows } from "../refusals";
 import type { ListRow, ScoreScale, TrackerFile } from "../types";
 import { MANGA_REASON, refuseWithoutAnimeTitles } from "./check-rows";
@@ -22,7 +23,8 @@ const PRINTED = new Set<unknown>(["MANGA", "NOVEL", "ONE_SHOT"]);
 const TITLE_LANGUAGES = ["english", "romaji", "userPreferred", "native"];
 
 export function readAniListJson(text: string): TrackerFile {
-  const root = parse(text);
+  const root = parseJson(text);
+  if (root === undefined) throw refusal("damaged");
   if (child(root, "app") === "hyakulog") throw refusal("backup");
 
   // Tools save the whole answer, or only some inner part of it.
@@ -40,15 +42,6 @@ export function readAniListJson(text: string): TrackerFile {
     .map((user) => SCALES.get(child(user, "mediaListOptions", "scoreFormat")))
     .find(Boolean);
   return { format: "anilist", rows, scale: scale ?? null };
-}
-
-function parse(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    // The parser's own message quotes the file.
-    throw refusal("damaged");
-  }
 }
 
 /** A custom list repeats entries of the status lists, and may hold some that they hide. */
