@@ -37,6 +37,25 @@ test("the slider responds to arrow and page keys", async ({ page }) => {
   await expect(slider).toHaveAttribute("aria-valuenow", "79");
 });
 
+test("Tab visits recycled rows in visual order", async ({ page }) => {
+  await launchApp(page, buildLog(Array(60).fill({})));
+  await getButton(page, "Title 0, unscored").focus();
+  for (let index = 1; index < 35; index++) {
+    const nextRow = getButton(page, `Title ${index}, unscored`);
+    await nextRow.waitFor();
+    // Each row has two buttons.
+    await page.keyboard.press("Tab");
+    await page.keyboard.press("Tab");
+    await expect(nextRow).toBeFocused();
+  }
+});
+
+test("the rows' reading order follows the sort", async ({ page }) => {
+  await launchApp(page, buildLog([{ score: 1 }, { score: 3 }, { score: 2 }]));
+  await clickButtons(page, "Sort", "Score");
+  await expect(getButton(page, /^Title \d/)).toHaveText([/Title 1/, /Title 2/, /Title 0/]);
+});
+
 test("Space toggles a switch", async ({ page }) => {
   await page.goto("/settings");
   await getSwitch(page, "Haptics").press("Space");

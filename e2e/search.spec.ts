@@ -30,6 +30,13 @@ test("check 2: a result is added unscored as Plan to Watch", async ({ page }) =>
   await expectRows(page, ["Frieren: Beyond Journey's End, unscored"]);
 });
 
+test("a double tap on a result does not press a control in Detail", async ({ page }) => {
+  await typeQuery(page, "frieren");
+  await getButton(page, /^Frieren/).dblclick({ delay: 100 });
+  await clickButtons(page, "Plus 1");
+  await expectStoredEntry(page, { status: "plan", score: 50 });
+});
+
 test("a result in the library is not added again", async ({ page }) => {
   await typeQuery(page, "frieren");
   await clickButtons(page, /^Frieren/, "Back", /^Frieren.*In library$/);

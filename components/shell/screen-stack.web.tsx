@@ -1,20 +1,21 @@
 import { Stack, useIsFocused, useNavigation } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useRef, type MouseEvent, type ReactNode } from "react";
 
-// A covered screen would get `display: none`, which freezes a long list and loses its place.
+// A covered screen would get `display: none`, which freezes a long list and resets its scroll offset.
 const screenOptions = { headerShown: false, presentation: "transparentModal" } as const;
 
 export function ScreenStack(): ReactNode {
   return (
     <Stack
       screenOptions={screenOptions}
-      screenLayout={({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>}
+      screenLayout={({ children }) => <ScreenContainer>{children}</ScreenContainer>}
     />
   );
 }
 
-function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
+function ScreenContainer({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
+  const hasReceivedClick = useRef(false);
   const visibility = useIsFocused() ? "visible" : "hidden";
 
   // Without a change of state, the first browser Back after a page load remounts the first screen.
@@ -23,5 +24,16 @@ function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timer);
   }, [navigation]);
 
-  return <div style={{ display: "contents", visibility }}>{children}</div>;
+  // Screens open without a transition, so the second click of a double click would land on this one.
+  function ignoreInheritedClick(event: MouseEvent): void {
+    const isRepeatClick = event.detail > 1;
+    if (isRepeatClick && !hasReceivedClick.current) event.stopPropagation();
+    hasReceivedClick.current = true;
+  }
+
+  return (
+    <div onClickCapture={ignoreInheritedClick} style={{ display: "contents", visibility }}>
+      {children}
+    </div>
+  );
 }

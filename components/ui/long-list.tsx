@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP } from "@/constants/theme";
 import { usePalette } from "@/hooks/use-palette";
 
+import { DomOrderedCell } from "./dom-ordered-cell";
+
 // Left on, the list follows a row when the order changes.
 const POSITION_TRACKING = { disabled: true };
 
@@ -39,6 +41,7 @@ export function LongList<Item>({ queryKey, ...list }: LongListProps<Item>): Reac
       keyboardShouldPersistTaps="handled"
       // A browser takes any scroll for a drag, and would blur the field that is filtering the list.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+      CellRendererComponent={Platform.select({ web: DomOrderedCell })}
       ItemSeparatorComponent={Divider}
       contentContainerStyle={{ paddingHorizontal: GAP, paddingBottom }}
       {...list}

@@ -28,7 +28,6 @@ export const getScoreReadout = (page: Page) =>
 
 /** The accessible names of the rows in the viewport, top to bottom. */
 export function getVisibleRowNames(page: Page) {
-  // The list recycles its rows, so DOM order differs from visual order.
   return getButton(page, /, (score \d+|unscored)$/).evaluateAll((rows) =>
     rows
       .map((row) => ({ name: row.ariaLabel!, top: row.getBoundingClientRect().top }))
