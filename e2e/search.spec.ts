@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import {
   addTitleByHand,
   clickButtons,
+  disconnectNetwork,
   expect,
   expectRows,
   expectStoredEntry,
@@ -91,13 +92,13 @@ test("a slow first response does not replace the second", async ({ page, server 
   await expect(getButton(page, /^(Bocchi|Frieren)/)).toHaveText([/Bocchi/]);
 });
 
-test("search reports a lost connection", async ({ page, context }) => {
-  await context.setOffline(true);
+test("search reports a lost connection", async ({ page }) => {
+  await disconnectNetwork(page);
   await expect(getVisibleText(page, "You're offline; search needs a connection")).toBeVisible();
 });
 
-test("the titles K and 86 can be added by hand offline, and sorted", async ({ page, context }) => {
-  await context.setOffline(true);
+test("the titles K and 86 can be added by hand offline, and sorted", async ({ page }) => {
+  await disconnectNetwork(page);
   for (const title of ["86", "K"]) {
     await addTitleByHand(page, title);
     await expect(getScoreReadout(page)).toBeVisible();

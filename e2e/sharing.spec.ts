@@ -6,6 +6,7 @@ import {
   buildLog,
   clickButtons,
   createShareLink,
+  disconnectNetwork,
   expect,
   getButton,
   getSwitch,
@@ -49,11 +50,8 @@ test.describe("card", () => {
     await expect(getVisibleText(page, "This link was revoked")).toBeVisible();
   });
 
-  test("check 10: offline shows an error with Retry and stores no link", async ({
-    page,
-    context,
-  }) => {
-    await context.setOffline(true);
+  test("check 10: offline shows an error with Retry and stores no link", async ({ page }) => {
+    await disconnectNetwork(page);
     await clickButtons(page, "Create link");
     await expect(getVisibleText(page, "Couldn't create link")).toBeVisible();
     await expect(getButton(page, "Retry")).toBeVisible();
@@ -91,8 +89,8 @@ test.describe("card", () => {
 
   test("a pending revoke completes when the connection returns", async ({ page, context }) => {
     await createShareLink(page);
-    await page.goto("/links", { waitUntil: "networkidle" });
-    await context.setOffline(true);
+    await page.goto("/links");
+    await disconnectNetwork(page);
     await revokeOnlyLink(page);
     await expect(getVisibleText(page, "Pending revoke")).toBeVisible();
     await context.setOffline(false);

@@ -5,7 +5,9 @@ test("Later hides the update dialog across a relaunch", async ({ page, server })
   await page.goto("/");
   await expect(page.getByRole("dialog")).toContainText("A newer version is available");
   await clickButtons(page, "Later");
-  await page.reload({ waitUntil: "networkidle" });
+  const versionResponse = page.waitForResponse(/\/version$/);
+  await page.reload();
+  await versionResponse;
   await clickButtons(page, "Settings");
   await expect(page.getByRole("dialog")).toBeHidden();
 });

@@ -68,3 +68,9 @@ export async function setColorScheme(page: Page, colorScheme: "light" | "dark"):
     await new Promise(requestAnimationFrame);
   });
 }
+
+/** Waits for the icon font first, since only the web build loads it over the network. */
+export async function disconnectNetwork(page: Page): Promise<void> {
+  await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === "loaded"));
+  await page.context().setOffline(true);
+}

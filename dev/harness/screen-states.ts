@@ -9,6 +9,7 @@ import { API_ORIGIN, failStorageWrites, seedLocalStorage } from "./browser";
 import {
   clickButtons,
   createShareLink,
+  disconnectNetwork,
   getTextbox,
   getVisibleText,
   openShareCardSheet,
@@ -80,10 +81,7 @@ export const SCREEN_STATES = {
   },
   "search-offline": {
     path: "/search",
-    async prepare(page) {
-      await page.waitForLoadState("networkidle");
-      await page.context().setOffline(true);
-    },
+    prepare: disconnectNetwork,
     expectedText: "You're offline",
   },
   "sort-menu": { buttons: ["Sort"], expectedText: "Sort by" },
