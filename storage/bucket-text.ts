@@ -41,23 +41,19 @@ export function readBucket<Item>(text: string, format: LineFormat<Item>): Bucket
     return { items: lines.slice(0, -1).map(readLine) as Item[], unreadable: null };
   }
 
-  function parseRecord(line: string): Item | undefined {
+  const items: Item[] = [];
+  const unreadable: string[] = [];
+
+  function recoverRecords(line: string): void {
     try {
-      return format.schema.parse(readLine(line));
+      items.push(format.schema.parse(readLine(line)));
     } catch {
-      return undefined;
+      const fragments = line.split(CORRUPT_LINE_BREAK);
+      if (fragments.length > 1) fragments.forEach(recoverRecords);
+      else unreadable.push(line);
     }
   }
 
-  const recordTexts = lines.flatMap((line) =>
-    parseRecord(line) === undefined ? line.split(CORRUPT_LINE_BREAK) : line,
-  );
-  const items: Item[] = [];
-  const unreadable: string[] = [];
-  for (const recordText of recordTexts) {
-    const item = parseRecord(recordText);
-    if (item === undefined) unreadable.push(recordText);
-    else items.push(item);
-  }
+  lines.forEach(recoverRecords);
   return { items, unreadable };
 }
