@@ -29,6 +29,11 @@ async function launchScrolledLargeLibrary(page: Page) {
   await page.waitForTimeout(1000);
 }
 
+/** Skips series rows and the top rows, which may be partly hidden and would scroll when clicked. */
+function pickMiddleEntryRow(rowNames: string[]) {
+  return rowNames.slice(4).find((name) => !name.includes("series"))!;
+}
+
 test("check 1: a fresh install has an empty library and default settings", async ({ page }) => {
   await page.goto("/");
   await expect(getVisibleText(page, "Your log is empty — search a title to add it")).toBeVisible();
@@ -87,10 +92,7 @@ test("a score of 0 survives a relaunch and sorts before unscored", async ({ page
 test("check 11: the scroll position survives an edit at 5,000 entries", async ({ page }) => {
   await launchScrolledLargeLibrary(page);
   const expectedRows = await getVisibleRowNames(page);
-  await clickButtons(
-    page,
-    expectedRows.slice(4).find((name) => !name.includes("series"))!,
-  );
+  await clickButtons(page, pickMiddleEntryRow(expectedRows));
   await page.getByRole("tab", { name: "Notes" }).click();
   await getTextbox(page, "Note").fill("Edited");
   await page.goBack();
@@ -106,10 +108,7 @@ test("filtering works while scrolled far down", async ({ page }) => {
 test("the long-press menu deletes a title while scrolled far down", async ({ page }) => {
   await launchScrolledLargeLibrary(page);
   const rowNames = await getVisibleRowNames(page);
-  const row = getButton(
-    page,
-    rowNames.slice(4).find((name) => !name.includes("series"))!,
-  );
+  const row = getButton(page, pickMiddleEntryRow(rowNames));
   await row.click({ delay: 900 });
   await clickButtons(page, "Delete", "Delete");
   await expect(getVisibleText(page, "4,999 titles")).toBeVisible();

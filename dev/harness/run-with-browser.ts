@@ -1,8 +1,8 @@
 import { chromium, type BrowserContextOptions, type Page } from "@playwright/test";
 
-import { databaseUrlFor } from "../server/database";
-import { startDevServer, type DevServer } from "../server/root";
+import type { DevServer } from "../server/root";
 import { getLaunchOptions, PHONE_VIEWPORT } from "./browser";
+import { startTestServer } from "./test-server";
 import { exportWebApp, serveWebApp } from "./web-app";
 
 /** Opens a phone-sized page with its own empty storage. */
@@ -14,7 +14,7 @@ export async function runWithBrowser(
 ): Promise<void> {
   exportWebApp("dev");
   const app = await serveWebApp("dev");
-  const server = await startDevServer({ databaseUrl: databaseUrlFor("hyakulog_test") });
+  const server = await startTestServer();
   const browser = await chromium.launch(getLaunchOptions(server.url));
   const createPage: CreatePage = (options) =>
     browser.newPage({ baseURL: app.url, viewport: PHONE_VIEWPORT, ...options });

@@ -1,9 +1,9 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 import { getLaunchOptions, PHONE_VIEWPORT } from "@/dev/harness/browser";
+import { startTestServer } from "@/dev/harness/test-server";
 import { serveWebApp, type WebAppServer } from "@/dev/harness/web-app";
-import { databaseUrlFor } from "@/dev/server/database";
-import { startDevServer, type DevServer } from "@/dev/server/root";
+import type { DevServer } from "@/dev/server/root";
 
 interface WorkerFixtures {
   entryPoint: "dev" | "production";
@@ -31,10 +31,7 @@ export const test = baseTest.extend<object, WorkerFixtures>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
     async ({}, provideFixture) => {
-      const server = await startDevServer({
-        databaseUrl: databaseUrlFor("hyakulog_test"),
-        env: { LOG_LEVEL: "silent" },
-      });
+      const server = await startTestServer();
       await provideFixture(server);
       await server.close();
     },
