@@ -6,6 +6,7 @@ import { requiredText } from "@/contract/text";
 import { instantSchema } from "./date.model";
 import { idSchema, type Entry } from "./entry.model";
 import { compareTitles } from "./sort.model";
+import { countOf } from "./text.model";
 
 export const MAX_SERIES_NAME_LENGTH = 80;
 
@@ -44,4 +45,8 @@ export function seriesAsShow(
   seasons: readonly Entry[],
 ): Pick<Entry, "title" | "coverUrl"> {
   return { title: name, coverUrl: seasons.find(({ coverUrl }) => coverUrl)?.coverUrl ?? null };
+}
+
+export function formatSeriesCaption(seasonCount: number): string {
+  return `Series · ${countOf(seasonCount, "season")}`;
 }

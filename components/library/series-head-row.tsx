@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Glyph } from "@/components/ui/glyph";
 import { TitleLine } from "@/components/ui/title-line";
 import { Touchable } from "@/components/ui/touchable";
-import { countOf, seriesAsShow, speakScore, type SeriesRow } from "@/model";
+import { formatSeriesCaption, seriesAsShow, speakScore, type SeriesRow } from "@/model";
 import { openSeries } from "@/utils";
 
 import { rowStyles } from "./entry-row";
@@ -25,7 +25,7 @@ export function SeriesHeadRow({ row, onToggle }: SeriesHeadRowProps): ReactNode 
       >
         <TitleLine
           show={seriesAsShow(series, seasons)}
-          facts={`Series · ${countOf(seasonCount, "season")}`}
+          facts={formatSeriesCaption(seasonCount)}
           score={series.score}
         />
       </Touchable>

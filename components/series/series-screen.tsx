@@ -9,7 +9,7 @@ import { Section } from "@/components/ui/group";
 import { GrowingPanel, Screen, Scroller, TopBar } from "@/components/ui/screen";
 import { useLastKnown } from "@/hooks/use-last-known";
 import { useActions, useEntries, useSeries } from "@/hooks/use-log";
-import { averageScore, countOf, formatScore, seasonsOf, seriesAsShow } from "@/model";
+import { averageScore, formatScore, formatSeriesCaption, seasonsOf, seriesAsShow } from "@/model";
 
 import { SeasonList } from "./season-list";
 import { SeriesMenu } from "./series-menu";
@@ -36,7 +36,7 @@ export function SeriesScreen({ id }: { id: string }): ReactNode {
         <RoundButton label="More" glyph="more" onPress={() => setIsMenuOpen(true)} />
       </TopBar>
       <Scroller>
-        <TitleHeader show={show} lines={[`Series · ${countOf(seasons.length, "season")}`]} />
+        <TitleHeader show={show} lines={[formatSeriesCaption(seasons.length)]} />
         <GrowingPanel>
           <ScoreCard
             subject={{ ...show, id, score: series.score }}

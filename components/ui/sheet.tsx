@@ -59,6 +59,7 @@ export function Sheet({ title, isDraggable = true, onClose, children }: SheetPro
           enablePanDownToClose
           enableContentPanningGesture={isDraggable}
           enableOverDrag={false}
+          // The library derives its bottom padding from this factor, even with over-drag disabled.
           overDragResistanceFactor={0}
           topInset={top + GAP}
           animatedIndex={openness}
